@@ -1,0 +1,17 @@
+import type { ExpoConfig } from 'expo/config'
+
+const config: ExpoConfig = {
+  name: 'Lead CRM',
+  slug: 'leadcrm',
+  scheme: 'leadcrm',
+  version: '0.1.0',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.leadcrm', supportsTablet: true },
+  android: { package: 'app.leadcrm' },
+  web: { output: 'single' },
+  plugins: ['expo-router', 'expo-font', 'expo-secure-store', 'expo-notifications'],
+  experiments: { reactCompiler: true, typedRoutes: true },
+  extra: { backendUrl: process.env.BACKEND_URL },
+}
+
+export default config

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react'
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
+import { radius, space } from '@/theme/tokens'
+import { themedStyles } from '@/theme/use-theme'
+import { Tappable, type TappableProps } from './Tappable'
+import { Txt } from './Txt'
+
+export interface Choice<Value> {
+  value: Value
+  label: string
+}
+
+interface ChipProps extends Omit<TappableProps, 'children' | 'style'> {
+  label: string
+  selected?: boolean
+}
+
+export function Chip({ label, selected, ...tappable }: ChipProps): ReactNode {
+  const styles = useStyles()
+  return (
+    <Tappable {...tappable} feedback="fade" style={[styles.chip, selected && styles.selected]}>
+      <Txt variant="secondary" weight="medium" tone={selected ? 'inverse' : 'text'} numberOfLines={1}>
+        {label}
+      </Txt>
+    </Tappable>
+  )
+}
+
+interface ChipGroupProps<Value> {
+  /** Names the group for screen readers. */
+  label: string
+  choices: readonly Choice<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+  /** One line that scrolls sideways, in place of wrapping. */
+  scrolls?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+/** Chips of which one is chosen. */
+export function ChipGroup<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  scrolls,
+  style,
+}: ChipGroupProps<Value>): ReactNode {
+  const styles = useStyles()
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wrapping, style]}>
+      {choices.map((choice) => (
+        <Chip
+          key={String(choice.value)}
+          role="radio"
+          aria-checked={choice.value === value}
+          label={choice.label}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </View>
+  )
+  if (!scrolls) return group
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
+      {group}
+    </ScrollView>
+  )
+}
+
+const useStyles = themedStyles((colors, wide) => ({
+  chip: {
+    minHeight: wide ? 28 : 32,
+    maxWidth: 260,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: radius.full,
+    backgroundColor: colors.fill,
+  },
+  selected: { backgroundColor: colors.text },
+  group: { flexDirection: 'row', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  line: { flexGrow: 0, flexShrink: 0 },
+}))

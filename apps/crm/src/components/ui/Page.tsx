@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { size, space } from '@/theme/tokens'
+import { themedStyles, useWide } from '@/theme/use-theme'
+import { Txt } from './Txt'
+
+interface PageProps {
+  /** Without one, the page draws no header. */
+  title?: string
+  /** At the end of the title's line. */
+  actions?: ReactNode
+  /** Puts the children in a padded column that scrolls. Leave it off for a page that holds its own list. */
+  scroll?: boolean
+  /** A bar at the bottom, which stays above the keyboard. */
+  footer?: ReactNode
+  children?: ReactNode
+}
+
+/** The frame of a screen: its title, the safe areas and room for the keyboard. */
+export function Page({ title, actions, scroll, footer, children }: PageProps): ReactNode {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  // On a wide screen the shell's card already keeps clear of the edges.
+  const safe = useWide() ? null : { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, safe]}>
+      {title ? (
+        <View style={styles.header}>
+          <Txt role="heading" variant="title" numberOfLines={1} style={styles.title}>
+            {title}
+          </Txt>
+          {actions}
+        </View>
+      ) : null}
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <BottomBar>{footer}</BottomBar> : null}
+    </KeyboardAvoidingView>
+  )
+}
+
+/** A row of buttons within thumb reach, for a screen that has no tab bar under it. */
+export function BottomBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  return <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>{children}</View>
+}
+
+const useStyles = themedStyles((colors, wide) => {
+  const paddingHorizontal = wide ? space.lg : space.md
+  return {
+    page: { flex: 1, backgroundColor: colors.content },
+    header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal },
+    title: { flex: 1 },
+    column: {
+      flexGrow: 1,
+      width: '100%',
+      maxWidth: size.reading,
+      gap: space.md,
+      paddingHorizontal,
+      paddingTop: space.sm,
+      paddingBottom: space.xl,
+    },
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      paddingHorizontal,
+      paddingTop: space.sm,
+      borderTopWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: wide ? colors.content : colors.bar,
+    },
+  }
+})

@@ -1,0 +1,48 @@
+import { useSyncExternalStore } from 'react'
+import { Dimensions, StyleSheet, useColorScheme } from 'react-native'
+import { breakpoints, type Colors, palettes } from './tokens'
+import { typeScales } from './typography'
+
+function onResize(notify: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', notify)
+  return () => subscription.remove()
+}
+
+function useWidthFrom(width: number): boolean {
+  return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= width)
+}
+
+/** From 900 px: the sidebar, with list and detail side by side. */
+export function useWide(): boolean {
+  return useWidthFrom(breakpoints.wide)
+}
+
+/** From 1400 px: room for a column beside the detail. */
+export function useRoomy(): boolean {
+  return useWidthFrom(breakpoints.roomy)
+}
+
+export function useColors(): Colors {
+  return palettes[useColorScheme() === 'dark' ? 'dark' : 'light']
+}
+
+export function useTypeScale(): typeof typeScales.phone {
+  return typeScales[useWide() ? 'wide' : 'phone']
+}
+
+/** `const useStyles = themedStyles((colors, wide) => ({ ... }))`. Each sheet is built once for a palette and layout. */
+export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
+  build: (colors: Colors, wide: boolean) => Sheet,
+): () => Sheet {
+  const sheetsFor = (colors: Colors): Record<'phone' | 'wide', Sheet> => ({
+    phone: StyleSheet.create(build(colors, false)),
+    wide: StyleSheet.create(build(colors, true)),
+  })
+  const light = sheetsFor(palettes.light)
+  const dark = sheetsFor(palettes.dark)
+
+  return function useStyles(): Sheet {
+    const sheets = useColors() === palettes.dark ? dark : light
+    return sheets[useWide() ? 'wide' : 'phone']
+  }
+}
