@@ -1,0 +1,1 @@
+export { isForeground as hasAttention, onForegroundChange as onAttentionChange } from './foreground'

@@ -1,0 +1,23 @@
+export type Unsubscribe = () => void
+
+interface Listeners<Value> {
+  add: (listener: (value: Value) => void) => Unsubscribe
+  notify: (value: Value) => void
+}
+
+export function createListeners<Value = void>(): Listeners<Value> {
+  const listeners = new Set<(value: Value) => void>()
+  return {
+    add(listener) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    notify(value) {
+      for (const listener of [...listeners]) listener(value)
+    },
+  }
+}
+
+export function allOf(...subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+}
