@@ -3,6 +3,8 @@ import { createQueue, type InTurn } from './turns'
 
 // A phone runs one copy of the app, background tasks included.
 
+export const HAS_TABS: boolean = false
+
 /** Runs a job while no other tab runs one. */
 export const exclusively: InTurn = createQueue()
 

@@ -1,6 +1,8 @@
 import { createStore } from 'idb-keyval'
 import type { Unsubscribe } from './listeners'
 
+export const HAS_TABS: boolean = true
+
 const lock = createStore('leadcrm-lock', 'lock')
 
 /**

@@ -27,9 +27,9 @@ export async function eraseUserStorage(): Promise<void> {
 }
 
 /** With no owner nothing is read or written, so a late write cannot bring back what a sign-out erased. */
-async function inOwnerFolder<Result>(use: (folder: string) => Promise<Result>): Promise<Result | null> {
+async function inOwnerFolder<Result>(work: (folder: string) => Promise<Result>): Promise<Result | null> {
   const userId = await storageOwner()
-  return userId === null ? null : use(`${PREFIX}${userId}/`)
+  return userId === null ? null : work(`${PREFIX}${userId}/`)
 }
 
 /** JSON values of the present user. All of it is erased at sign-out, or when someone else signs in. */
