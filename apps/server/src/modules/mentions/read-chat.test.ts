@@ -1,0 +1,326 @@
+import fc from 'fast-check'
+import { afterEach, describe, expect, test, vi } from 'vitest'
+import { readChat, type ChatMessage } from './read-chat'
+import { readWhen } from './read-when'
+
+const CHICAGO = { timezone: 'America/Chicago', country: 'US' }
+const LONDON = { timezone: 'Europe/London', country: 'GB' }
+/** Friday, 10:00 in Chicago. The clocks go forward there on the Sunday. */
+const FRIDAY = '2027-03-12T16:00:00.000Z'
+
+/** Turns are split at " | ", and the operator's start with "> ". */
+function chat(script: string, sent_at = FRIDAY): ChatMessage[] {
+  return script.split(' | ').map((turn, index) => ({
+    id: String(index),
+    sender: turn.startsWith('> ') ? 'operator' : 'visitor',
+    text: turn.replace(/^> /, ''),
+    sent_at,
+  }))
+}
+
+async function found(script: string, locale = CHICAGO) {
+  const { items } = await readChat(chat(script), locale)
+  return items
+    .filter((item) => item.sender === 'visitor')
+    .map((item) =>
+      item.kind === 'when' ? [item.date?.replace('2027-', ''), item.time].filter(Boolean).join(' ') : item.value,
+    )
+    .join(', ')
+}
+
+const chicagoClock = new Intl.DateTimeFormat('sv', {
+  timeZone: CHICAGO.timezone,
+  dateStyle: 'short',
+  timeStyle: 'short',
+})
+const inChicago = (at?: string | null) => (at ? chicagoClock.format(new Date(at)).replace('2027-', '') : '')
+
+afterEach(() => vi.unstubAllEnvs())
+
+describe('days and times', () => {
+  test.each([
+    ['Monday', '03-15'],
+    ['can you come Friday?', '03-19'],
+    ['Friday at 3', '03-12 15:00'],
+    ['Friday at 9am', '03-19 09:00'],
+    ['next Tuesday at half past 3 in the afternoon', '03-16 15:30'],
+    ['quarter to 5 on the 20th', '03-20 16:45'],
+    ['the 5th', '04-05'],
+    ['the twenty-first of this month', '03-21'],
+    ['March 16, 10 in the morning', '03-16 10:00'],
+    ['Tuesday the 23rd at 10.30am', '03-23 10:30'],
+    ['Tuesday, March 23 @ 4', '03-23 16:00'],
+    ['September 20', '09-20'],
+    ['January 4th', '2028-01-04'],
+    ['4/3 at 2 p.m.', '04-03 14:00'],
+    ['2027-04-02 14:00', '04-02 14:00'],
+    ['day after tomorrow, noon', '03-14 12:00'],
+    ['tommorow evening around 8', '03-13 20:00'],
+    ['tonight at 9', '03-12 21:00'],
+    ['next week on Saturday', '03-20'],
+    ['a week from Monday', '03-22'],
+    ['in 3 days', '03-15'],
+    ['call me in 2 hours', '03-12 12:00'],
+    ['in half an hour', '03-12 10:30'],
+    ['Monday 2-4pm', '03-15 14:00'],
+    ['Monday 11-1pm', '03-15 11:00'],
+    ['Monday between 9 and 11', '03-15 09:00'],
+    ['Mon 930am', '03-15 09:30'],
+    ['call after 5', '17:00'],
+    ['three thirty pm', '15:30'],
+    ['3pm Eastern on Monday', '03-15 14:00'],
+    ['Monday 2pm, Tuesday 3pm', '03-15 14:00, 03-16 15:00'],
+    ['not Monday, 3pm Tuesday', '03-15, 03-16 15:00'],
+    ['it started leaking on Tuesday', '03-09'],
+    ['> What time suits you? | 3', '15:00'],
+    ['> What time suits you? | 10ish', '10:00'],
+    ['> What time suits you? | 10-12', '10:00'],
+    ['> What time suits you? | 1530', '15:30'],
+  ])('%s', async (script, expected) => expect(await found(script)).toBe(expected))
+
+  test.each([
+    'I need 2 skylights, about 10-12 feet',
+    '20*30*2',
+    'the room is 12 by 10',
+    'I live at 12 Oak Street, apt 4',
+    'we are on the 2nd floor, at 5th and Main',
+    'a 1/2 inch pipe, or 3/4',
+    'the roof has a 4/12 pitch, maybe 4:12 pitch',
+    'are you open 24/7?',
+    'priced at 10.50, or $3.30 each',
+    '2 may be enough',
+    'I sat in the sun for 3 days',
+    'Good morning! 2 questions',
+    'Thanks for your help today',
+    'That is all for today',
+    'I need it now, wait a second',
+    'there are 2 I am told',
+    'we moved in 2019 and have a 200 amp panel',
+    'I like the second',
+    '> How many windows? | around 10',
+    '> How many windows? | 3',
+    '> What time suits you? | I have 3 dogs',
+  ])('finds none in: %s', async (script) => expect(await found(script)).toBe(''))
+
+  test('the country decides the order of day and month', async () => {
+    expect(await found('on 4/5 at 2pm')).toBe('04-05 14:00')
+    expect(await found('on 4/5 at 2pm, or March 21 at half 3', LONDON)).toBe('05-04 14:00, 03-21 15:30')
+  })
+
+  test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'America/Santiago'])(
+    'a server in %s reads the same',
+    async (zone) => {
+      vi.stubEnv('TZ', zone)
+      // Still Friday in Chicago.
+      const { items } = await readChat(
+        chat('tomorrow at 9 | next Monday | in 2 days | the 12th', '2027-03-13T05:30:00.000Z'),
+        CHICAGO,
+      )
+      expect(items).toMatchObject(['2027-03-13', '2027-03-15', '2027-03-14', '2027-03-12'].map((date) => ({ date })))
+    },
+  )
+})
+
+describe('the follow-up', () => {
+  test('names the instant, across a clock change, and the message that settled it', async () => {
+    const { follow_up } = await readChat(chat('Monday | 2pm | > Booked. | Great, see you Monday'), CHICAGO)
+    expect(follow_up).toEqual({ at: '2027-03-15T19:00:00.000Z', message_id: '1' })
+  })
+
+  test.each([
+    ['Monday | 2pm | actually Tuesday', '03-16 14:00'],
+    ['2pm | > Which day? | Monday', '03-15 14:00'],
+    ['Monday | > What time? | 3', '03-15 15:00'],
+    ['Monday 2pm | make it 4', '03-15 16:00'],
+    ['Monday at 2pm, sorry I mean Tuesday', '03-16 14:00'],
+    ['Monday 2pm | Tuesday, not Monday', '03-16 14:00'],
+    ['Monday 2pm | not Monday, Wednesday', '03-17 14:00'],
+    ['Monday 2pm | Tuesday instead of Monday', '03-16 14:00'],
+    ['Monday 2pm | Monday doesn’t work Tuesday does', '03-16 14:00'],
+    ['Monday 2pm | can we move it from Monday to Thursday?', '03-18 14:00'],
+    ['Monday 2pm | can we move it from 2pm to 4pm?', '03-15 16:00'],
+    ['Monday 2pm | Tuesday please, I can’t do Monday', '03-16 14:00'],
+    ['Monday 2pm | I can’t do Friday', '03-15 14:00'],
+    ['Monday 2pm | I can’t do Monday after all', ''],
+    ['Monday 2pm | Monday is no good | Wednesday?', '03-17 14:00'],
+    ['Monday 2pm | please cancel that', ''],
+    ['Monday or Tuesday at 3', '03-15 15:00'],
+    ['Monday at 2, or else Tuesday at 3', '03-15 14:00'],
+    ['I’m busy Monday and Tuesday but Wednesday at 10 works', '03-17 10:00'],
+    ['Monday, but not before 3', '03-15 15:00'],
+    ['My heater is not working can someone come Monday at 8', '03-15 08:00'],
+    ['I was hoping for Monday at 8', '03-15 08:00'],
+    ['I need it fixed by Monday at 8', '03-15 08:00'],
+    ['call me at 3pm', '03-12 15:00'],
+    ['call me at 9am', '03-13 09:00'],
+    ['tomorrow evening | > What time? | 8', '03-13 20:00'],
+    ['Monday at 7 | > am or pm? | am', '03-15 07:00'],
+    ['next week | Saturday at 10', '03-20 10:00'],
+    ['next week | 3pm', ''],
+    ['Monday 2pm | > Will 3PM work?', '03-15 14:00'],
+    ['Monday 2pm | > Will 3PM work? | yes', '03-15 15:00'],
+    ['Monday 2pm | > Will 3PM work? | That should work', '03-15 15:00'],
+    ['Monday 2pm | > Will 3PM work? | let me check | > Sure. | yes', '03-15 15:00'],
+    ['Monday 2pm | > Will 3PM work? | No, sorry', '03-15 14:00'],
+    ['Monday 2pm | > Will 3PM work? | 3pm doesn’t work', '03-15 14:00'],
+    ['Monday 2pm | > Will 3PM work? | ok that is too late', '03-15 14:00'],
+    ['Monday 2pm | > Will 3PM work? | How much is it? | > $90. Shall I email a quote? | yes', '03-15 14:00'],
+    ['Monday 2pm | > Will 3PM work? | no | > Anything else? | yes, a quote', '03-15 14:00'],
+    ['Monday 2pm | > Monday is full, how about Tuesday? | sure', '03-16 14:00'],
+    ['Monday 2pm | > We are open Monday to Friday, 9am to 5pm. | ok', '03-15 14:00'],
+    ['Monday 2pm | > We close at 5pm. | ok', '03-15 14:00'],
+    ['> We have an opening on Thursday at 3pm. | > Does that work? | Yes', '03-18 15:00'],
+    ['> We can come Thursday. | > What time is best? | 4', '03-18 16:00'],
+    ['> Thursday at 3pm? | No, 4pm would be better', '03-18 16:00'],
+    ['> Tuesday at 10am or Thursday at 3pm? | Thursday', '03-18 15:00'],
+    ['> Tuesday at 10am or Thursday at 3pm? | 3 works', '03-18 15:00'],
+    ['> Tuesday at 10am or Thursday at 3pm? | the second one', '03-18 15:00'],
+    ['> I have Tuesday at 10, 11:30 or 2. | 2 please', '03-16 14:00'],
+    ['> Someone will call you tomorrow at 10. | Great, thanks', '03-13 10:00'],
+    ['> How can I help you today? | Yes hi | 3pm Monday', '03-15 15:00'],
+    ['it started leaking last Friday at 3pm', ''],
+    ['It broke on Tuesday around 6pm', ''],
+    ['It broke this morning', ''],
+    ['Tuesday at noon | > When do you expect it to end? | 5pm', '03-16 12:00'],
+    ['Monday 2pm | it is 10am now', '03-15 14:00'],
+    ['> When did it start? | Tuesday at 6pm', ''],
+    ['Monday 2pm | It has been leaking since Wednesday', '03-15 14:00'],
+    ['Monday 2pm | My wedding is on Saturday', '03-15 14:00'],
+    ['Monday 2pm | It is really cold today', '03-15 14:00'],
+    ['Monday 2pm | Have a good evening', '03-15 14:00'],
+    ['Monday 2pm | > How many skylights? | maybe 3', '03-15 14:00'],
+    ['Monday 2pm | I need skylights, maybe 3', '03-15 14:00'],
+    ['It broke Tuesday, can you come tomorrow at 9?', '03-13 09:00'],
+    ['I need 2 skylights, about 10-12 feet', ''],
+  ])('%s', async (script, expected) => {
+    expect(inChicago((await readChat(chat(script), CHICAGO)).follow_up?.at)).toBe(expected)
+  })
+
+  test('a part of the day is marked as such, and a day alone gets no invented hour', async () => {
+    expect((await readChat(chat('Monday morning'), CHICAGO)).follow_up).toEqual({
+      at: '2027-03-15T14:00:00.000Z',
+      message_id: '0',
+      part_of_day: 'morning',
+    })
+    expect(await readChat(chat('call me Monday'), CHICAGO)).toMatchObject({
+      follow_up: null,
+      follow_up_day: { date: '2027-03-15', message_id: '0' },
+    })
+  })
+})
+
+describe('phones, emails and links', () => {
+  test.each([
+    ['(312) 555-0142', '+13125550142'],
+    ['555-555-0142 or 312.555.0143', '+15555550142, +13125550143'],
+    ['555-0142', '5550142'],
+    ['+44 20 7946 0958', '+442079460958'],
+    ['312-555-0142 ext. 12', '+13125550142 x12'],
+    ['312-555-0142, 3pm', '+13125550142, 15:00'],
+    ['312 555 0142 123 Main St', '+13125550142'],
+    ['about my order, call 3125550142', '+13125550142'],
+    ['order number 3125550142', ''],
+    ['> What is your policy number? | 3125550142', ''],
+    ['> Your phone number? | 55501423', '55501423'],
+    ['ABC 123456789, zip 60601-1234, 500-1000 or $3125550142', ''],
+    ['a_b_c@example.test 20*30*2 <b>hi</b>', 'a_b_c@example.test'],
+    ["mail...dana.o'neil+x@example.test.", "dana.o'neil+x@example.test"],
+    ['3125550142@example.test', '3125550142@example.test'],
+    [
+      '(see https://example.test/a_(b)?on=2027-03-15&t=3125550142).',
+      'https://example.test/a_(b)?on=2027-03-15&t=3125550142',
+    ],
+    ['www.example.test/roof, ok.so', 'https://www.example.test/roof'],
+    ['javascript:alert(1) ftp://dana@example.test file:///etc tel:1', ''],
+  ])('%s', async (script, expected) => expect(await found(script)).toBe(expected))
+
+  test('the country decides the region', async () => {
+    expect(await found('ring 020 7946 0958', LONDON)).toBe('+442079460958')
+  })
+
+  test('offsets are in UTF-16 units, wherever in a long message the phrase falls', async () => {
+    for (let padding = 560; padding < 620; padding += 3) {
+      const text = `${'😀'.repeat(padding / 2)} 312-555-0142 on Monday at 2pm. ${'x '.repeat(400)}`
+      const { items } = await readChat(chat(text), CHICAGO)
+      expect(items.map(({ start, end }) => text.slice(start, end))).toEqual(['312-555-0142', 'Monday at 2pm'])
+    }
+  })
+})
+
+describe('a typed task title', () => {
+  test.each([
+    ['Call Dana tomorrow at 3', '03-13 15:00', 'Call Dana '],
+    ['Send quote by Monday', '03-15 09:00', 'Send quote '],
+    ['on the 20th at 10am order 2 skylights', '03-20 10:00', ' order 2 skylights'],
+    ['Ring back in 20 min', '03-12 10:20', 'Ring back '],
+    ['Chase today', '03-12 10:30', 'Chase '],
+    ['Check in next week', '03-15 09:00', 'Check in '],
+    ['Ask if she received it Monday', '03-15 09:00', 'Ask if she received it '],
+    ['Cancel the order Tuesday afternoon', '03-16 14:00', 'Cancel the order '],
+  ])('%s', async (title, expected, rest) => {
+    const { at, start, end } = await readWhen(title, new Date(FRIDAY), CHICAGO)
+    expect([inChicago(at), title.slice(0, start!) + title.slice(end!)]).toEqual([expected, rest])
+  })
+
+  test.each(['Order 2 skylights', "Ask about yesterday's leak", 'Call 312-555-0142', ''])(
+    'no time in: %s',
+    async (title) => {
+      expect(await readWhen(title, new Date(FRIDAY), CHICAGO)).toEqual({ at: null, start: null, end: null })
+    },
+  )
+})
+
+describe('any text', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      ...'at on the not or to in next Monday tomorrow March may 31st week days ago pm noon morning half past EST yes > | , - : / . @ + http:// www. a@example.test 312-555-0142'.split(
+        ' ',
+      ),
+    ),
+    fc.nat(40).map(String),
+    fc.nat().map(String),
+    fc.string({ unit: 'binary', maxLength: 3 }),
+  )
+  const script = fc
+    .array(fc.tuple(word, fc.constantFrom(' ', ' ', '')), { size: 'medium' })
+    .map((parts) => parts.flat().join(''))
+  const sentAt = fc.date({ min: new Date(0), max: new Date('9999-06-30'), noInvalidDate: true })
+
+  test('gives mentions that are in order, apart, inside their message and well formed', async () => {
+    const property = fc.asyncProperty(script, sentAt, fc.constantFrom(CHICAGO, LONDON), async (text, sent, locale) => {
+      const messages = chat(text, sent.toISOString())
+      const ends = messages.map(() => 0)
+      for (const item of (await readChat(messages, locale)).items) {
+        const index = Number(item.message_id)
+        expect(item.start).toBeGreaterThanOrEqual(ends[index]!)
+        expect(item.end).toBeGreaterThan(item.start)
+        expect(item.end).toBeLessThanOrEqual(messages[index]!.text.length)
+        ends[index] = item.end
+        if (item.kind === 'link') expect(item.value).toMatch(/^https?:\/\//)
+        if (item.kind === 'when')
+          expect(`${item.date} ${item.time}`).toMatch(/^(null|\d{4}-\d\d-\d\d) (null|\d\d:\d\d)$/)
+      }
+      const { start, end } = await readWhen(text, sent, locale)
+      expect(start === null || (start >= 0 && start < end! && end! <= text.length)).toBe(true)
+    })
+    await fc.assert(property, { seed: 3, numRuns: 400 })
+  })
+
+  test.each(['1', '1 ', '3/15/2027 ', 'Monday at 2pm, '])(
+    'lets other work run during the longest message of "%s"',
+    async (unit) => {
+      // A clock that runs fast makes every piece a full turn, so the count does not depend on the machine.
+      let now = 0
+      const clock = vi.spyOn(performance, 'now').mockImplementation(() => (now += 10))
+      let turns = 0
+      let timer = setImmediate(function count() {
+        turns++
+        timer = setImmediate(count)
+      })
+      await readChat(chat(unit.repeat(20_000 / unit.length)), CHICAGO)
+      clearImmediate(timer)
+      clock.mockRestore()
+      expect(turns).toBeGreaterThan(90)
+    },
+  )
+})

@@ -1,0 +1,48 @@
+import { words } from './spans'
+
+export type Reply = 'yes' | 'no' | 'cancel' | 'undecided' | null
+
+const OPENING = '^\\W*(?:(?:oh|ah|um+|hmm+|well|actually|sorry|thanks|thank you|i think|i guess)\\W+){0,3}'
+
+const CANCEL = words`\b(?:(?<!(?:can i|could i|if i|need to|don't|not) )cancel (?:that|it|(?:the|my) (?:appointment|visit|booking|call))|
+  (?:no need|don't need you) to (?:call|come)|(?:don't|do not) (?:call|come)(?: me)?(?: after all)?\W*$|no longer (?:need|interested)|
+  (?:found|went with|hired) (?:someone|somebody) else)`
+const NO = words`${OPENING}(?:no(?! (?:problem|prob|worries))|nope|nah|negative|not really|unfortunately|afraid not)\b|
+  \b(?:(?:doesn'?t|does not|won'?t|will not|wouldn't|would not|isn'?t going to) (?:really )?(?:work|suit|do)|(?:can'?t|cannot) (?:do|make)|
+  too (?:early|late|soon|far)|no good|not (?:good|great|ok|okay|possible|available|free|ideal)|rather not|(?:i'm|i am|i'll be) (?:busy|away|at work|working)|
+  (?:anything|something) (?:earlier|later|sooner)|(?:another|different|other) (?:time|day|date))\b`
+const UNDECIDED = words`\b(?:let me (?:check|see|think|ask|look)|(?:i'll|i will|have to|need to) (?:check|think|ask|get back|let you know)|not sure|maybe|one (?:sec|second|moment))\b`
+const YES = words`${OPENING}(?:y|ya|yes+|yea|yeah|yep|yup|sure|ok|okay|k|alright|all right|fine|great|good(?! (?:morning|afternoon|evening|question))|perfect|
+  excellent|awesome|wonderful|cool|absolutely|definitely|certainly|of course|correct|exactly|confirmed|deal|agreed|please do|do it|no (?:problem|prob|worries))\b|^\s*(?:👍|👌|✅)|
+  \b(?:(?:that|this|it|either|both)(?: one| time)?(?:'ll| will| would| should| could)? (?:works?|do|suits?)|works for (?:me|us)|sounds? (?:good|great|fine|perfect|like a plan)|
+  (?:that|it|either)(?:'s|s| is| would be| will be| should be|'d be|'ll be| seems) (?:fine|good|great|ok|okay|perfect|right|correct|better)|
+  see you then|(?:let's do|book|i'll take|(?:i|we) can (?:do|make)) (?:it|that)|go ahead|^works)\b`
+const OPENING_LENGTH = 300
+
+/** How a visitor's message answers an offer. */
+export function replyIn(text: string): Reply {
+  const opening = text.slice(0, OPENING_LENGTH)
+  if (CANCEL.test(opening)) return 'cancel'
+  if (NO.test(opening)) return 'no'
+  if (UNDECIDED.test(opening)) return 'undecided'
+  // "Ok, and what does it cost?" is not yet a yes.
+  const moreToAsk = /^\W*(?:ok|okay|alright|k)\b(?:(?!works|fine|good|great|perfect).)*\?\s*$/is.test(opening)
+  return YES.test(opening) && !moreToAsk ? 'yes' : null
+}
+
+/** Which of several offers the visitor points at without repeating it, as an index for `Array.at`. */
+export function choiceIn(text: string): number | null {
+  const choice =
+    /\bthe (?:(?<first>first|former|earlier)|(?<second>second)|latter|later|last)(?: (?:one|option|slot|time)\b|\W*$| (?:works|is|please)\b)/i.exec(
+      text.slice(0, OPENING_LENGTH),
+    )
+  if (!choice) return null
+  return choice.groups?.first ? 0 : choice.groups?.second ? 1 : -1
+}
+
+/** "Does that work?" keeps an offer open, where any other question takes the visitor's next yes for itself. */
+export function asksToConfirm(text: string): boolean {
+  return /\b(?:(?:that|this|it|those|these|either|which)\b[^.?!]{0,20}\b(?:works?|suits?|ok|okay|alright|good|fine|correct|right|prefer)|(?:book|confirm|schedule|reserve) (?:it|that|this|you|both|the)|how does that sound|sounds? good)\b/i.test(
+    text.slice(-OPENING_LENGTH),
+  )
+}

@@ -1,0 +1,69 @@
+import { textAfter, textBefore, words, type Span } from './spans'
+
+/** Why a day or time was said: to ask for it, to rule it out, to tell what happened, or in passing. */
+export type Stance = 'wanted' | 'refused' | 'past' | 'aside'
+
+const ARRANGING =
+  '(?:do|make|come|call|ring|phone|meet|talk|book|schedule|want|need|like|have|be|get|able|to|it|me|us|you|home|around|there|here|in|free|available|any|anything|openings?|slots?|availability)'
+
+/** The cue nearest before the phrase decides, so "it broke, can you come Friday" is a request. */
+const CUE = new RegExp(
+  words`\b(?:
+    (?<polite>(?:was|were) (?:hoping|wondering|thinking|looking)|why not|if not|not sure|(?:can't|couldn't|won't|don't) (?:you|we|mind|wait)|had better)
+    |(?<refused>(?:can'?t|cannot|can not|couldn't|won'?t|will not|don'?t|do not|unable|no longer|not|never|no(?= (?:open|slot|avail)))(?: ${ARRANGING})+
+      |(?:can'?t|cannot|not)(?= (?:on |at |this |the )?$)|instead of|rather than|other than|except|(?:any ?\w+) but|cancel|forget|scratch|skip|nothing
+      |busy|unavailable|away|out of town|on (?:vacation|holiday)|(?:fully |all )booked|booked up|at work|(?:i|we)(?:'m|'re| am| are)? work(?:ing)?
+      |i(?: have|'ve got| got) (?:a |an |another )?(?:meeting|class|work|plans|conflict)|(?:mov|chang|push|switch|reschedul)\w+ (?:\w+ ){0,3}from(?= $))
+    |(?<past>since|started|began|happened|noticed|broke|stopped|died|failed|leaked|flooded|fell|hit|went|came|bought|purchased|ordered|placed|paid|
+      received|arrived|sent|emailed|spoke|saw|found|left|was|were|did|had|born|(?:i|we|they|he|she|you|someone) (?:already |just |\w+ly )?(?!need|want|prefer|book|schedul|hop|reserv|confirm|ask|request|mov|chang|reschedul|agree)\w+ed)
+    |(?<aside>open(?!\s(?:slot|spot|space|time|app))|opens|close[sd]?|hours|every|each|usually|always|expires?|ends|(?:it's|it is) (?:already|now|only)|
+      (?:my|our|the) (?:wedding|party|flight|birthday|event|lease|closing|move|trip|sale|offer) (?:is|starts))
+    |(?<wanted>can|could|would|will|shall|should|let's|please|want|wanted|need|needs|prefer|like|hoping|how about|what about|
+      book|schedule|appointment|come|call|visit|meet|free|available|make (?:it|that)|try|see you|actually|(?:have|got) (?:an? )?(?:\w+ )?open\w*)
+    )\b`.source,
+  'gi',
+)
+
+const REFUSED_AFTER = words`^\W?(?:\s?\w+ ){0,1}?\s?(?:(?:does|do|wo|would|is|are|ai|will|wo)(?:n'?t| not) (?:really |going to |gonna |be |a )*(?:work|suit|good|great|ok|okay|possible|available|open|free|ideal|convenient|an option|do)
+  |(?:is |are |'s )(?:no good|bad|out|impossible|difficult|hard|full|(?:fully |all |already )booked|booked up|(?:already )?taken|unavailable|(?:a (?:bit|little) |way )?too \w+)
+  |no longer works|no good|i(?: can'?t| cannot)(?: (?:do|make|come)\b| ?$)|(?:i'm|i am|we're|we are) (?:busy|away|working|at work|out|closed|full|not \w+))\b`
+const PAST_AFTER = words`^,? ?(?:(?:it|i|we|the \w+|my \w+|our \w+) (?:started|began|noticed|broke|stopped|had|found|saw|came|went|got|called)|was)\b`
+/** "Not before 3" and "away until Monday" say from when they can. */
+const FROM_THEN = words`\b(?:until|till?|before) (?:about |around |the )?$`
+const CLAUSE_BREAK = /[!?;\n]|\.(?!\w)|,(?! ?$)|\b(?:but(?! $)|so|however)\b/gi
+
+export interface Verdict {
+  /** Null when nothing around the phrase says why it was said. */
+  stance: Stance | null
+  /** How far into the text the verdict reached. The next phrase must not read those words as its own. */
+  readUpTo: number
+}
+
+/** Judges one phrase, or a list of them, by its clause. `room` is the text between its neighbours. */
+export function judge(text: string, phrase: Span, room: Span): Verdict {
+  const sentence = textBefore(text.slice(room.start, phrase.start), phrase.start - room.start)
+  const lastBreak = Array.from(sentence.matchAll(CLAUSE_BREAK)).at(-1)
+  const before = lastBreak ? sentence.slice(lastBreak.index + lastBreak[0].length) : sentence
+  const after = textAfter(text.slice(0, room.end), phrase.end)
+
+  const refusal = REFUSED_AFTER.exec(after)
+  const cue = /, ?$/.test(before) ? undefined : Array.from(before.matchAll(CUE)).at(-1)?.groups
+  // In "Tuesday, I can't do Monday" the refusal is about what follows it.
+  const aboutNext =
+    refusal &&
+    room.end < text.length &&
+    /^,|\bi\b/i.test(refusal[0]) &&
+    /^\s*(?:it )?(?:on |at )?$/i.test(after.slice(refusal[0].length))
+  if (refusal && !aboutNext) return { stance: 'refused', readUpTo: phrase.end + refusal[0].length }
+
+  return { stance: stanceOf(cue, before, after), readUpTo: phrase.end }
+}
+
+function stanceOf(cue: Record<string, string | undefined> | undefined, before: string, after: string): Stance | null {
+  if (/^ (?:right )?now\b/i.test(after) && /\bit(?:'s| is) $/i.test(before)) return 'aside'
+  if (!cue) return PAST_AFTER.test(after) ? 'past' : null
+  if (cue.refused)
+    return FROM_THEN.test(before) || (/\bafter $/i.test(before) && /until|till?/i.test(before)) ? 'wanted' : 'refused'
+  if (cue.past) return 'past'
+  return cue.aside ? 'aside' : 'wanted'
+}
