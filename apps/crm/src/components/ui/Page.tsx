@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode, type Ref, use } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
 import { Txt } from './Txt'
+
+/** A strip that the shell puts at the top of every page, under the status bar. */
+export const PageNotice = createContext<ReactNode>(null)
 
 interface PageProps {
   /** Without one, the page draws no header. */
@@ -12,21 +15,25 @@ interface PageProps {
   actions?: ReactNode
   /** Puts the children in a padded column that scrolls. Leave it off for a page that holds its own list. */
   scroll?: boolean
+  scrollRef?: Ref<ScrollView>
+  /** For a side pane, which has a phone's margins on a wide screen too. */
+  narrow?: boolean
   /** A bar at the bottom, which stays above the keyboard. */
   footer?: ReactNode
   children?: ReactNode
 }
 
 /** The frame of a screen: its title, the safe areas and room for the keyboard. */
-export function Page({ title, actions, scroll, footer, children }: PageProps): ReactNode {
+export function Page({ title, actions, scroll, scrollRef, narrow, footer, children }: PageProps): ReactNode {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   // On a wide screen the shell's card already keeps clear of the edges.
   const safe = useWide() ? null : { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, safe]}>
+      {use(PageNotice)}
       {title ? (
-        <View style={styles.header}>
+        <View style={[styles.header, narrow && styles.narrow]}>
           <Txt role="heading" variant="title" numberOfLines={1} style={styles.title}>
             {title}
           </Txt>
@@ -34,7 +41,7 @@ export function Page({ title, actions, scroll, footer, children }: PageProps): R
         </View>
       ) : null}
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
           {children}
         </ScrollView>
       ) : (
@@ -57,6 +64,7 @@ const useStyles = themedStyles((colors, wide) => {
   return {
     page: { flex: 1, backgroundColor: colors.content },
     header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal },
+    narrow: { paddingHorizontal: space.md },
     title: { flex: 1 },
     column: {
       flexGrow: 1,

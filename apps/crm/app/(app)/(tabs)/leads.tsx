@@ -1,0 +1,1 @@
+export { LeadsHomeScreen as default } from '@/features/leads/LeadsHomeScreen'

@@ -1,0 +1,1 @@
+export { RootFrame as default } from '@/features/shell/RootFrame'

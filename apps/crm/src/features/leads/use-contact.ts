@@ -1,0 +1,26 @@
+import type { Lead } from '@leadcrm/contract/leads'
+import { openURL } from 'expo-linking'
+import { showToast } from '@/components/ui/Toast'
+import { type Channel, contactLink } from './contact-links'
+
+const NO_APP: Record<Channel, string> = {
+  call: 'This device cannot make calls',
+  text: 'This device cannot send texts',
+  email: 'No email app is set up on this device',
+}
+
+interface Contact {
+  can: (channel: Channel) => boolean
+  start: (channel: Channel) => void
+}
+
+/** Every call, text and email to a lead starts here. */
+export function useContact(lead: Pick<Lead, 'id' | 'email' | 'phone'>): Contact {
+  return {
+    can: (channel) => contactLink(lead, channel) !== null,
+    start: (channel) => {
+      const link = contactLink(lead, channel)
+      if (link) openURL(link).catch(() => showToast(NO_APP[channel]))
+    },
+  }
+}
