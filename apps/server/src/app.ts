@@ -1,0 +1,90 @@
+import { createServer } from 'node:http'
+import { type Backend, type BackendOptions, openBackend } from './core/backend'
+import { type Job, repeat } from './core/jobs'
+import { localUrl, type Settings } from './core/settings'
+import { HOUR } from './core/time'
+import { API_PREFIX, apiHandler } from './http/api'
+import { healthRoute } from './http/health'
+import { drain, listen } from './http/listen'
+import { withOpenApi } from './http/openapi'
+import type { Route } from './http/route'
+import { webHandler } from './http/web'
+import { accountRoutes } from './modules/accounts/routes'
+import { eventRoutes } from './modules/events/routes'
+import { intakeRoutes } from './modules/intake/routes'
+import { leadRoutes } from './modules/leads/routes'
+import { eraseOldPushes } from './modules/pushes/devices'
+import { startRelay } from './modules/pushes/relay'
+import { pushRoutes } from './modules/pushes/routes'
+import { createGuards } from './modules/sessions/guards'
+import { sessionRoutes } from './modules/sessions/routes'
+import { eraseExpiredSessions } from './modules/sessions/tokens'
+import { transcriptRoutes } from './modules/transcript/routes'
+import { startOutbox } from './realtime/outbox'
+import { attachSockets } from './realtime/sockets'
+
+export function allRoutes(backend: Backend): Route[] {
+  return withOpenApi([
+    healthRoute(backend),
+    ...sessionRoutes(backend),
+    ...accountRoutes(backend),
+    ...intakeRoutes,
+    ...leadRoutes,
+    ...transcriptRoutes,
+    ...eventRoutes,
+    ...pushRoutes(backend),
+  ])
+}
+
+function startJobs(backend: Backend): Job[] {
+  const tidying = repeat(backend.log, 'Tidying', HOUR, async () => {
+    await eraseExpiredSessions(backend)
+    if (await eraseOldPushes(backend)) tidying.wake()
+  })
+  return [tidying, ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : [])]
+}
+
+export interface ServerOptions extends BackendOptions {
+  /** The built web CRM. */
+  webFolder?: string
+}
+
+export interface RunningServer {
+  url: string
+  backend: Backend
+  /** Finishes the requests in flight, then closes the database. */
+  stop(): Promise<void>
+}
+
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const backend = await openBackend({ ...settings }, options)
+  const guards = createGuards(backend)
+  const api = apiHandler(backend, guards, allRoutes(backend))
+  const web = webHandler(options.webFolder)
+
+  // Idle connections outlast a reverse proxy's usual minute, so it never reuses one that is being closed.
+  const server = createServer({ keepAliveTimeout: 65_000 }, (request, response) =>
+    (request.url?.startsWith(`${API_PREFIX}/`) ? api : web)(request, response),
+  )
+  try {
+    backend.settings.port = await listen(server, settings)
+  } catch (error) {
+    await backend.store.close()
+    throw error
+  }
+  const sockets = attachSockets(server, backend, guards)
+  const outbox = startOutbox(backend, sockets)
+  const jobs = startJobs(backend)
+
+  return {
+    url: localUrl(backend.settings),
+    backend,
+    async stop(): Promise<void> {
+      await Promise.all(jobs.map((job) => job.stop()))
+      // Events of the last requests stay in the outbox, and go out when clients have reconnected.
+      await outbox.stop()
+      await Promise.all([drain(server), sockets.close()])
+      await backend.store.close()
+    },
+  }
+}

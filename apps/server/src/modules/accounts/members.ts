@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto'
+import type { Member, Role } from '@leadcrm/contract/accounts'
+import type { Page, PageRequest } from '@leadcrm/contract/paging'
+import type { AccountScope } from '@leadcrm/db'
+import type { Change, SystemChange } from '../../core/backend'
+import { beyond, fromCursor, toPage } from '../../core/cursors'
+import { rooms, syncNotice } from '../../core/emissions'
+import { invalid } from '../../core/problem'
+import { getAccount } from './accounts'
+
+export async function listMembers({ db }: AccountScope, { cursor, limit }: PageRequest): Promise<Page<Member>> {
+  const rows = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.user_id')
+    .select(['user_id', 'users.name', 'users.email', 'role', 'memberships.created_at', 'seq'])
+    .where(beyond('memberships.created_at', 'seq', '>', fromCursor(cursor)))
+    .orderBy('memberships.created_at')
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute()
+  return toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+}
+
+export interface NewLogin {
+  email: string
+  name: string
+  password_hash: string | null
+}
+
+/** Resolves to the user's id. */
+export async function addLogin({ shared, now }: Change | SystemChange, login: NewLogin): Promise<string> {
+  const added = await shared
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      email: login.email,
+      name: login.name,
+      password_hash: login.password_hash,
+      created_at: now,
+    })
+    .onConflict((same) => same.doNothing())
+    .returning('id')
+    .executeTakeFirst()
+  if (!added) throw invalid({ email: 'This email already has a login' })
+  return added.id
+}
+
+export async function addMembership(change: Change, userId: string, role: Role): Promise<void> {
+  await getAccount(change)
+  const added = await change.db
+    .insertInto('memberships')
+    .values({
+      id: randomUUID(),
+      user_id: userId,
+      role,
+      push_new: true,
+      push_updated: true,
+      inbox_read_seq: await latestEventSeq(change),
+      created_at: change.now,
+    })
+    .onConflict((same) => same.doNothing())
+    .returning('id')
+    .executeTakeFirst()
+  if (!added) throw invalid({ email: 'This login already belongs to an account' })
+  change.emit(syncNotice(rooms.account(change.accountId), 'members'))
+}
+
+export async function latestEventSeq({ db }: AccountScope): Promise<number> {
+  const latest = await db.selectFrom('lead_events').select('seq').orderBy('seq', 'desc').limit(1).executeTakeFirst()
+  return latest?.seq ?? 0
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto'
+import type { NewWebsite, Website } from '@leadcrm/contract/accounts'
+import type { Page, PageRequest } from '@leadcrm/contract/paging'
+import { type AccountScope, prepare } from '@leadcrm/db'
+import type { Change } from '../../core/backend'
+import { beyond, fromCursor, toPage } from '../../core/cursors'
+import { rooms, syncNotice } from '../../core/emissions'
+import { invalid } from '../../core/problem'
+import { getAccount } from './accounts'
+
+const findWebsite = prepare((db, { id }: { id: string }) => db.selectFrom('websites').selectAll().where('id', '=', id))
+
+/** For an id from a request's body or query, where another account's website is a 422. */
+export async function requireWebsite(scope: AccountScope, id: string): Promise<Website> {
+  const [website] = await findWebsite(scope, { id })
+  if (!website) throw invalid({ website_id: "Choose one of this account's websites" })
+  return website
+}
+
+export async function listWebsites({ db }: AccountScope, { cursor, limit }: PageRequest): Promise<Page<Website>> {
+  const rows = await db
+    .selectFrom('websites')
+    .selectAll()
+    .where(beyond('created_at', 'seq', '>', fromCursor(cursor)))
+    .orderBy('created_at')
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute()
+  return toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+}
+
+export async function addWebsite(change: Change, { domain, label }: NewWebsite): Promise<Website> {
+  await getAccount(change)
+  const added = await change.db
+    .insertInto('websites')
+    .values({ id: randomUUID(), domain, label: label || domain, active: true, created_at: change.now })
+    .onConflict((same) => same.doNothing())
+    .returning(['id', 'account_id', 'domain', 'label', 'active'])
+    .executeTakeFirst()
+  if (!added) throw invalid({ domain: 'This website is already linked' })
+  change.emit(syncNotice(rooms.account(change.accountId), 'websites'))
+  return added
+}

@@ -1,0 +1,62 @@
+import type { LeadChanges } from '@leadcrm/contract/leads'
+import { type AccountScope, type AccountTables, prepare } from '@leadcrm/db'
+import type { Selectable } from 'kysely'
+import type { Change } from '../../core/backend'
+import { idTaken, notFound } from '../../core/problem'
+import { lookupColumns } from './lookup'
+
+export type LeadRow = Omit<Selectable<AccountTables['leads']>, 'seq'>
+
+type Derived = 'account_id' | 'updated_at' | 'status_changed_at' | 'version' | 'update_sounded_at'
+export type NewLeadRow = Omit<LeadRow, Derived | keyof ReturnType<typeof lookupColumns>>
+
+const selectLead = prepare((db, { id }: { id: string }) => db.selectFrom('leads').selectAll().where('id', '=', id))
+
+const insertUnlessTaken = prepare((db, row: Omit<LeadRow, 'account_id'>) =>
+  db
+    .insertInto('leads')
+    .values(row)
+    .onConflict((same) => same.column('id').doNothing())
+    .returning('seq'),
+)
+
+export async function findLead(scope: AccountScope, id: string): Promise<LeadRow | undefined> {
+  return (await selectLead(scope, { id }))[0]
+}
+
+export async function requireLead(scope: AccountScope, id: string): Promise<LeadRow> {
+  const lead = await findLead(scope, id)
+  if (!lead) throw notFound('Lead')
+  return lead
+}
+
+// Every write to a lead's fields goes through the three functions below.
+
+export async function insertLead(change: Change, fields: NewLeadRow): Promise<LeadRow> {
+  const row = {
+    ...fields,
+    ...lookupColumns(fields),
+    updated_at: change.now,
+    status_changed_at: fields.created_at,
+    version: 1,
+    update_sounded_at: null,
+  }
+  if ((await insertUnlessTaken(change, row)).length === 0) throw idTaken()
+  return { ...row, account_id: change.accountId }
+}
+
+export async function applyChanges(change: Change, lead: LeadRow, changes: LeadChanges): Promise<LeadRow> {
+  const columns = {
+    ...changes,
+    ...lookupColumns({ ...lead, ...changes }),
+    ...(changes.status && { status_changed_at: change.now }),
+    version: lead.version + 1,
+  }
+  await change.db.updateTable('leads').set(columns).where('id', '=', lead.id).execute()
+  return { ...lead, ...columns }
+}
+
+/** Its messages, notes, tasks, events and read marks go with it. */
+export async function eraseLead(change: Change, lead: LeadRow): Promise<void> {
+  await change.db.deleteFrom('leads').where('id', '=', lead.id).execute()
+}

@@ -1,0 +1,52 @@
+import {
+  type CompiledQuery,
+  type DatabaseConnection,
+  DummyDriver,
+  Kysely,
+  type KyselyPlugin,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely'
+import type { Connection } from './engine'
+
+const DIALECTS = {
+  sqlite: { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler, Introspector: SqliteIntrospector },
+  postgres: { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler, Introspector: PostgresIntrospector },
+}
+
+/** Kysely builds the queries; the engine keeps the connections and transactions. */
+class LentConnectionDriver extends DummyDriver {
+  constructor(private readonly connection: Connection) {
+    super()
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    return {
+      executeQuery: ({ sql, parameters }: CompiledQuery) => this.connection.run(sql, parameters),
+      streamQuery: () => {
+        throw new Error('Read large results page by page')
+      },
+    }
+  }
+
+  override async beginTransaction(): Promise<void> {
+    throw new Error('Start transactions through the store')
+  }
+}
+
+export function builderOn<Tables>(connection: Connection, plugins: KyselyPlugin[] = []): Kysely<Tables> {
+  const { Adapter, Compiler, Introspector } = DIALECTS[connection.dialect]
+  return new Kysely<Tables>({
+    plugins,
+    dialect: {
+      createDriver: () => new LentConnectionDriver(connection),
+      createAdapter: () => new Adapter(),
+      createQueryCompiler: () => new Compiler(),
+      createIntrospector: (db) => new Introspector(db),
+    },
+  })
+}

@@ -1,0 +1,7 @@
+export { type Connection, isOutage } from './engine'
+export { findCandidates, isCandidate, searchPattern, type SearchTerms, searchTextHolds } from './lead-search'
+export { insertRows, prepare, prepareSystem } from './prepared'
+export { AccountScope, SystemScope } from './scopes'
+export { IN_MEMORY } from './sqlite-engine'
+export { openStore, type Store } from './store'
+export type { AccountTables, ScopedTables } from './tables'

@@ -1,0 +1,165 @@
+import type { Role } from '@leadcrm/contract/accounts'
+import type { LeadEventType } from '@leadcrm/contract/events'
+import type { LeadStatus } from '@leadcrm/contract/leads'
+import type { ContactOutcome } from '@leadcrm/contract/notes'
+import type { PushPlatform, PushType } from '@leadcrm/contract/pushes'
+import type { Sender } from '@leadcrm/contract/transcript'
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely'
+
+/** ISO 8601 in UTC with milliseconds, which sorts as time does. */
+type Instant = string
+
+/** The account scope fills in and filters on `account_id`; no query sets it. */
+interface Owned {
+  account_id: ColumnType<string, never, never>
+}
+
+/** Order of arrival. Never reused. */
+interface Sequenced {
+  seq: GeneratedAlways<number>
+}
+
+export interface AccountTables {
+  accounts: Sequenced & {
+    id: string
+    name: string
+    timezone: string | null
+    country: string
+    currency: string
+    intake_key_hash: string
+    created_at: Instant
+  }
+  memberships: Owned &
+    Sequenced & {
+      id: string
+      user_id: string
+      role: Role
+      push_new: boolean
+      push_updated: boolean
+      /** Events up to this `seq` count as read in the inbox. */
+      inbox_read_seq: number
+      created_at: Instant
+    }
+  websites: Owned & Sequenced & { id: string; domain: string; label: string; active: boolean; created_at: Instant }
+  leads: Owned &
+    Sequenced & {
+      id: string
+      website_id: string
+      source: 'chat' | 'manual'
+      name: string
+      email: string | null
+      phone: string | null
+      company: string | null
+      details: string | null
+      status: LeadStatus
+      value_cents: number | null
+      page_url: string | null
+      created_by: 'operator' | 'client'
+      creator_id: string | null
+      created_at: Instant
+      updated_at: Instant
+      status_changed_at: Instant
+      version: number
+      search_text: string
+      email_key: string | null
+      phone_key: string | null
+      update_sounded_at: Instant | null
+    }
+  messages: Owned &
+    Sequenced & {
+      lead_id: string
+      id: string
+      sender: Sender
+      sender_name: string | null
+      text: string
+      sent_at: Instant
+      received_at: Instant
+    }
+  lead_events: Owned &
+    Sequenced & {
+      id: string
+      lead_id: string
+      type: LeadEventType
+      actor: 'operator' | 'client'
+      actor_id: string
+      actor_name: string
+      summary: string
+      created_at: Instant
+    }
+  read_marks: Owned & { lead_id: string; user_id: string; read_at: Instant }
+  notes: Owned &
+    Sequenced & {
+      id: string
+      lead_id: string
+      author_id: string
+      author_name: string
+      body: string
+      outcome: ContactOutcome | null
+      message_id: string | null
+      pinned: Generated<boolean>
+      created_at: Instant
+      edited_at: Instant | null
+      deleted_at: Instant | null
+    }
+  tasks: Owned &
+    Sequenced & {
+      id: string
+      lead_id: string
+      title: string
+      due_at: Instant
+      remind_offset_min: number | null
+      snoozed_until: Instant | null
+      remind_at: Instant | null
+      /** The ring that the server has yet to send; null once sent, or when there is none. */
+      ring_owed_at: Instant | null
+      done: Generated<boolean>
+      done_at: Instant | null
+      done_by: string | null
+      assignee_id: string
+      creator_id: string
+      message_id: string | null
+      created_at: Instant
+      deleted_at: Instant | null
+    }
+  pushes: Owned &
+    Sequenced & {
+      id: string
+      user_id: string
+      /** Set when the push is for one device alone. */
+      session_id: string | null
+      lead_id: string
+      type: PushType
+      task_id: string | null
+      remind_at: Instant | null
+      title: string
+      body: string
+      silent: boolean
+      created_at: Instant
+    }
+  relay_posts: Owned & { push_seq: number; session_id: string; attempts: number; due_at: Instant }
+}
+
+/** Rows that belong to no account. */
+export interface SharedTables {
+  users: { id: string; email: string; name: string; password_hash: string | null; created_at: Instant }
+  sessions: {
+    id: string
+    user_id: string
+    created_at: Instant
+    expires_at: Instant
+    push_token: string | null
+    push_platform: PushPlatform | null
+    push_token_at: Instant | null
+  }
+  access_tokens: { hash: string; session_id: string; expires_at: Instant }
+  refresh_tokens: { hash: string; session_id: string; parent_hash: string | null }
+  password_links: { hash: string; user_id: string; expires_at: Instant }
+  sign_in_failures: { key: string; count: number; expires_at: Instant }
+  /** Socket events that are committed but not yet known to be sent. */
+  outbox: Sequenced & { emissions: string; created_at: Instant }
+}
+
+export type AllTables = AccountTables & SharedTables
+
+/** An account's rows, and the people they can be joined to. */
+export type ScopedTables = AccountTables & Pick<SharedTables, 'users' | 'sessions'>

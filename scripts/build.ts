@@ -1,0 +1,4 @@
+import { buildServer, buildWeb } from './lib/builds'
+
+await buildServer()
+if (!process.argv.includes('--server')) await buildWeb()

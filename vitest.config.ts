@@ -1,0 +1,32 @@
+import { defineConfig } from 'vitest/config'
+import { findPostgres } from './apps/server/test/postgres.ts'
+
+const hasPostgres = findPostgres() !== undefined
+if (!hasPostgres) {
+  if (process.env.REQUIRE_POSTGRES) throw new Error("PostgreSQL's server programs are required, and were not found")
+  console.warn("PostgreSQL's server programs are not installed, so the server's tests run on SQLite alone.")
+}
+
+// A *.db.test.ts file runs once on each database; any other test file runs once.
+const ON_EACH_DATABASE = ['apps/server/**/*.db.test.ts']
+const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 20_000 } }, isolate: false }
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...shared, name: 'sqlite', include: ['apps/server/**/*.test.ts', 'packages/*/src/**/*.test.ts'] } },
+      ...(hasPostgres
+        ? [
+            {
+              test: {
+                ...shared,
+                name: 'postgres',
+                include: ON_EACH_DATABASE,
+                globalSetup: 'apps/server/test/postgres-setup.ts',
+              },
+            },
+          ]
+        : []),
+    ],
+  },
+})
