@@ -12,7 +12,7 @@ export const REFERENCE_WORDS = words`\b(?:order|policy|claim|booking|reservation
 const TOPICS: [Question, RegExp][] = [
   [
     'past',
-    words`\b(?:(?:when|what (?:day|date|time)) (?:did|was|were)|since when|how long ha(?:s|ve)|birth(?:day)?|dob)\b`,
+    words`\b(?:(?:when|what (?:day|date|time)) (?:did|was|were)(?! you (?:have in mind|want|need|think|look|hop|plan))|since when|how long ha(?:s|ve)|birth(?:day)?|dob)\b`,
   ],
   ['ending', words`\b(?:when|what (?:day|date|time))\b[^.?!]{0,40}\b(?:end|finish|expire|wrap up|run out)\b`],
   [

@@ -181,6 +181,7 @@ describe('the follow-up', () => {
     ['it started leaking last Friday at 3pm', ''],
     ['It broke on Tuesday around 6pm', ''],
     ['It broke this morning', ''],
+    ['> What day did you have in mind? | Tuesday at noon', '03-16 12:00'],
     ['Tuesday at noon | > When do you expect it to end? | 5pm', '03-16 12:00'],
     ['Monday 2pm | it is 10am now', '03-15 14:00'],
     ['> When did it start? | Tuesday at 6pm', ''],
