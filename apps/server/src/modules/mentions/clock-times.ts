@@ -52,7 +52,7 @@ const CLOCK = words`
     (?: (?<way>past|after|(?<=(?:quarter|twenty|min|mins|minutes) )(?:to|till?|before))|(?<=half)) )?
   (?<hour>${SMALL_NUMBER})
   (?:(?<mark>[:.h]?)(?<minute>[0-5]\d)(?::00)?| (?<spaced>[0-5]\d)(?= ?${HALF})|[ -](?<spoken>fifteen|thirty|forty[ -]five|twenty|forty|fifty))?
-  (?<oclock> ?o\W{0,2}clock)?(?<ish>[ -]?ish)?(?: ?(?<half>${HALF})|(?<=:\d\d|at \d\d?)(?<letter>p|(?<=:\d\d)a))?
+  (?<oclock> ?o\W{0,2}clock)?(?<ish>[ -]?ish)?(?: ?(?<half>${HALF})|(?<=:\d\d|(?:at|${WEEKDAY}) \d\d?)(?<letter>p|(?<=:\d\d)a))?
   (?:(?<joint> ?[-–] ?| (?:to|till?|until|and|or) )(?<endHour>${SMALL_NUMBER})(?<endMinute>[:.][0-5]\d)?(?: ?(?<endHalf>${HALF})|(?<endOclock> ?o\W{0,2}clock))?)??
   ${ZONE.source}`
 
@@ -88,7 +88,7 @@ function isHourHere({ before, after }: PhraseMatch, expectation: Expectation, in
   }
   // "one" is more often a thing ("that one works") than an hour.
   if (expectation === 'asked') return OPENING.test(before) || dayBefore || (!inWords && /\bfor $/i.test(before))
-  if (expectation === 'likely' && OPENING.test(before) && VERDICT.test(after)) return true
+  if (expectation === 'likely' && OPENING.test(before) && (VERDICT.test(after) || /^ ?\?/.test(after))) return true
   return new RegExp(`\\b(?:${WEEKDAY}|${TOMORROW}) $`, 'i').test(before) && !inWords && !/^ (?:for|with|of)/.test(after)
 }
 
@@ -112,13 +112,13 @@ function readClock(match: PhraseMatch, expectation: Expectation): Reading | null
   }
 
   const certain = half || mark === ':' || groups.oclock || groups.endOclock || endMinute?.startsWith(':')
-  const spokenForm = groups.way && /half|quarter/i.test(groups.offset ?? '')
+  const spokenForm = /past/i.test(groups.way ?? '') || (groups.way && /quarter/i.test(groups.offset ?? ''))
   if (!certain && !spokenForm) {
     if (new RegExp(`\\b${MONTH}\\.? $`, 'i').test(before) || hour === 0) return null
     // Without a colon, 1530 is a year or a house number, and 15 a count.
     if ((minute ? mark === '' : hour > 12) && (expectation !== 'asked' || !/[03][05]$/.test(minute ?? '00')))
       return null
-    const eager = groups.ish && expectation === 'likely' ? 'asked' : expectation
+    const eager = groups.ish && (expectation === 'likely' || DAY_BEFORE.test(before)) ? 'asked' : expectation
     if (!isHourHere(match, eager, !/\d/.test(hourText))) return null
   }
 

@@ -48,6 +48,12 @@ const NEARBY_DAY: Parser = phraseParser(
   ({ groups, reference }) => daysOn(reference, groups.earlier ? -2 : groups.further ? 2 : 1),
 )
 
+/** Short forms that chrono lacks. */
+const SHORT_WEEKDAY: Parser = phraseParser(/(?<next>next )?(?:(?<tuesday>tues)|weds)/, ({ groups, reference }) => {
+  const weekday = groups.tuesday ? 2 : 3
+  return groups.next ? daysOn(reference, 7 - ((reference.getDay() + 6) % 7) + weekday - 1) : { known: { weekday } }
+})
+
 const STRETCH: Parser = phraseParser(
   words`(?<which>next|this|the following) (?<unit>week(?:end)?|month)|(?<further>(?:the )?week after next)`,
   ({ groups: { which, unit, further }, reference }) => {
@@ -60,7 +66,7 @@ const STRETCH: Parser = phraseParser(
 )
 
 /** Chrono's parsers, without its refiners: they join days to times and into ranges, which is done here by other rules. */
-const READER = new Chrono({ parsers: [STRETCH, NEARBY_DAY, DATE_OF_MONTH, ...casual.parsers], refiners: [] })
+const READER = new Chrono({ parsers: [STRETCH, NEARBY_DAY, SHORT_WEEKDAY, DATE_OF_MONTH, ...casual.parsers], refiners: [] })
 const MAY_HOLD_ONE = words`\d(?:[/.-]\d|st|nd|rd|th)|(?:\b|\d)(?:${WEEKDAY}|${MONTH}|${TOMORROW}|today|yesterday|days?|week(?:s|end)?|month|${ORDINALS.join('|')}|thirtieth)\b`
 const LAST_DAY = dayOf(9999, 12, 30) ?? 0
 const MONTH_FIRST = new Set([
@@ -85,7 +91,7 @@ const MONTH_FIRST = new Set([
 const PADDING = /^[\s,(]*(?:on\s*(?=\S))?(?<phrase>.*?)[\s,)]*$/dis
 const WEEKS_FROM = words`\b(?<count>a|${SMALL_NUMBER}) weeks? (?:from|on|after) $`
 const DATE_CUE = words`\b(?:on|for|by|until|till?|from|before|after|this|next|last|about|do|come|is|or|not|actually|${WEEKDAY}),? $`
-const COURTESY = words`\b(?:help(?:ing|ed)?|assist(?:ance|ing)?|thanks?|thank you|(?:how are|do for|brings) you|all (?:i need(?:ed)? )?for|it for|else|doing|your time|(?:chatting|contacting|visiting)(?: with)?(?: us)?)\b(?: (?!come|call|need)[a-z]+){0,3},? $`
+const COURTESY = words`\b(?:help(?:ing|ed)?|assist(?:ance|ing)?|thanks?|thank you|(?:how are|do for|brings) you|all (?:i need(?:ed)? )?for|it for|else|^no,? not|doing|your time|(?:chatting|contacting|visiting)(?: with)?(?: us)?)\b(?: (?!come|call|need)[a-z]+){0,3},? $`
 
 /** Chrono takes "sat", "1/2 inch", "2 may be enough" and "for 3 days" for dates. */
 function isMeantAsDay(phrase: string, before: string, after: string, asked: boolean): boolean {
@@ -94,7 +100,7 @@ function isMeantAsDay(phrase: string, before: string, after: string, asked: bool
     if (/(?:\b(?:the|of|in|i|we|he|she|it|has|have|full|direct) |')$/i.test(before)) return false
     return (
       (introduced && NOT_A_NOUN.test(after)) ||
-      /^\.?,? (?:at |the |@ ?)?(?:[\d\uFFFC]|morning|afternoon|evening|works|or )/i.test(after) ||
+      /^\.?,? (?:at |the |@ ?)?(?:[\d\uFFFC]|morning|afternoon|evening|works|or )|^ ?(?:-|to) ?(?:fri|sat|sun)/i.test(after) ||
       !/\w/.test(before + after)
     )
   }

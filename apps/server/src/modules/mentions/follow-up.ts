@@ -2,7 +2,7 @@ import type { ChatMentions, PartOfDay } from '@leadcrm/contract/mentions'
 import type { ClockTime, Expectation } from './clock-times'
 import { inPartOfDay, PARTS } from './parts-of-day'
 import { questionIn, type Question } from './question'
-import { asksToConfirm, choiceIn, replyIn, type Reply } from './replies'
+import { asksForHours, asksToConfirm, choiceIn, replyIn, type Reply } from './replies'
 import { dateText, instantOf, wallClockAt } from './wall-clock'
 import { weekdayFrom, type When } from './whens'
 
@@ -49,12 +49,18 @@ function describes(said: Slot, slot: Slot): boolean {
   return !said.part || (slot.time ? isWithin(slot.time, said.part) : slot.part === said.part)
 }
 
+function clashes(a: Slot, b: Slot): boolean {
+  return (a.day !== undefined && b.day !== undefined) || Boolean((a.time ?? a.part) && (b.time ?? b.part))
+}
+
 const MOST_CHOICES = 8
 
 /** What one message asks for, first choice first. Choices share what only one of them says: "Monday or Tuesday at 3". */
-export function choicesIn(whens: When[]): Slot[] {
+export function choicesIn(whens: When[], known: Slot = {}): Slot[] {
   const choices: Slot[] = []
-  for (const when of whens.filter(({ stance }: When) => stance === 'wanted')) {
+  for (const when of whens) {
+    const fillsAGap = when.fallback ? choices.length > 0 : !clashes(when, known) && !clashes(when, choices[0] ?? {})
+    if (when.stance !== 'wanted' && !(when.stance === 'incidental' && fillsAGap)) continue
     if (when.fallback || choices.length === 0) {
       if (choices.length < MOST_CHOICES) choices.push(amend({}, when))
     } else choices.splice(0, choices.length, ...choices.map((choice: Slot) => amend(choice, when)))
@@ -93,16 +99,17 @@ export class Arrangement {
   private offers: Slot[] = []
   private operatorSpokeLast = false
   private undecided = false
+  private askedForHours = false
 
   get expectation(): Expectation {
-    if (this.question === 'time') return 'asked'
+    if (this.question === 'time' || (this.operatorSpokeLast && this.offers.some(({ time }: Slot) => time))) return 'asked'
     if (this.offers.length > 0 || this.question === 'day') return 'likely'
     return this.settledBy && this.question === null ? 'likely' : 'none'
   }
 
   hearOperator({ text, whens }: Turn): void {
     const question = questionIn(text)
-    const offers = choicesIn(whens)
+    const offers = this.askedForHours && question === null ? [] : choicesIn(whens)
     if (offers.length > 0) {
       // "We can come on Thursday." "Would 3pm suit?" is one offer.
       const earlier = this.operatorSpokeLast ? (this.offers[0] ?? {}) : {}
@@ -116,13 +123,14 @@ export class Arrangement {
 
   hearVisitor(turn: Turn): void {
     this.operatorSpokeLast = false
+    this.askedForHours = asksForHours(turn.text)
     if (turn.whens.length === 0 && this.offers.length === 0 && !this.settledBy) return
     const reply = replyIn(turn.text)
     this.undecided = reply === 'undecided'
     const refusals = turn.whens.filter(({ stance }: When) => stance === 'refused')
     for (const refusal of refusals) this.ruleOut(refusal)
 
-    const [wish] = choicesIn(turn.whens)
+    const [wish] = choicesIn(turn.whens, this.settledBy && this.offers.length === 0 ? this.slot : {})
     const choice = this.offers.length > 1 && reply !== 'no' ? choiceIn(turn.text) : null
     const accepted =
       choice !== null || (reply === 'yes' && refusals.length === 0) ? this.offers.at(choice ?? 0) : undefined
@@ -149,7 +157,7 @@ export class Arrangement {
   /** A visitor's "4pm" after "Thursday at 3 or 4?" leans on the offer for the rest. */
   private inAnswerToOffers(wish: Slot, reply: Reply): Slot {
     const picked = this.offers.find((offer: Slot) => describes(wish, offer))
-    if (picked) return picked
+    if (picked && (reply !== 'no' || wish.time)) return picked
     const [offer] = this.offers
     if (!offer || (reply !== 'yes' && describes(wish, this.slot))) return wish
     const takesItsTime = reply === 'yes' || (reply === null && !this.slot.time && !this.slot.part)

@@ -13,7 +13,7 @@ const NO = words`${OPENING}(?:no(?! (?:problem|prob|worries))|nope|nah|negative|
   (?:anything|something) (?:earlier|later|sooner)|(?:another|different|other) (?:time|day|date))\b`
 const UNDECIDED = words`\b(?:let me (?:check|see|think|ask|look)|(?:i'll|i will|have to|need to) (?:check|think|ask|get back|let you know)|not sure|maybe|one (?:sec|second|moment))\b`
 const YES = words`${OPENING}(?:y|ya|yes+|yea|yeah|yep|yup|sure|ok|okay|k|alright|all right|fine|great|good(?! (?:morning|afternoon|evening|question))|perfect|
-  excellent|awesome|wonderful|cool|absolutely|definitely|certainly|of course|correct|exactly|confirmed|deal|agreed|please do|do it|no (?:problem|prob|worries))\b|^\s*(?:👍|👌|✅)|
+  excellent|awesome|wonderful|cool|absolutely|definitely|certainly|of course|correct|exactly|confirmed|deal|agreed|so(?=\W*$)|please do|do it|no (?:problem|prob|worries))\b|^\s*(?:👍|👌|✅)|
   \b(?:(?:that|this|it|either|both)(?: one| time)?(?:'ll| will| would| should| could)? (?:works?|do|suits?)|works for (?:me|us)|sounds? (?:good|great|fine|perfect|like a plan)|
   (?:that|it|either)(?:'s|s| is| would be| will be| should be|'d be|'ll be| seems) (?:fine|good|great|ok|okay|perfect|right|correct|better)|
   see you then|(?:let's do|book|i'll take|(?:i|we) can (?:do|make)) (?:it|that)|go ahead|^works)\b`
@@ -45,4 +45,9 @@ export function asksToConfirm(text: string): boolean {
   return /\b(?:(?:that|this|it|those|these|either|which)\b[^.?!]{0,20}\b(?:works?|suits?|ok|okay|alright|good|fine|correct|right|prefer)|(?:book|confirm|schedule|reserve) (?:it|that|this|you|both|the)|how does that sound|sounds? good)\b/i.test(
     text.slice(-OPENING_LENGTH),
   )
+}
+
+/** The times in the answer to this are opening hours, and no offer. */
+export function asksForHours(text: string): boolean {
+  return /\b(?:(?:time|when|late|early) (?:do|does|are|is) (?:\w+ ){1,2}(?:open|close)|(?:your|opening|business) hours)\b/i.test(text.slice(0, OPENING_LENGTH))
 }

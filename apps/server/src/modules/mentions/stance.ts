@@ -1,7 +1,10 @@
 import { textAfter, textBefore, words, type Span } from './spans'
 
-/** Why a day or time was said: to ask for it, to rule it out, to tell what happened, or in passing. */
-export type Stance = 'wanted' | 'refused' | 'past' | 'aside'
+/**
+ * Why a day or time was said: to ask for it, to rule it out, to tell what happened, or for some other reason, as with
+ * opening hours. An `incidental` one ("I'm leaving town on Wednesday") may fill a gap but corrects nothing.
+ */
+export type Stance = 'wanted' | 'incidental' | 'refused' | 'past' | 'aside'
 
 const ARRANGING =
   '(?:do|make|come|call|ring|phone|meet|talk|book|schedule|want|need|like|have|be|get|able|to|it|me|us|you|home|around|there|here|in|free|available|any|anything|openings?|slots?|availability)'
@@ -16,10 +19,10 @@ const CUE = new RegExp(
       |i(?: have|'ve got| got) (?:a |an |another )?(?:meeting|class|work|plans|conflict)|(?:mov|chang|push|switch|reschedul)\w+ (?:\w+ ){0,3}from(?= $))
     |(?<past>since|started|began|happened|noticed|broke|stopped|died|failed|leaked|flooded|fell|hit|went|came|bought|purchased|ordered|placed|paid|
       received|arrived|sent|emailed|spoke|saw|found|left|was|were|did|had|born|(?:i|we|they|he|she|you|someone) (?:already |just |\w+ly )?(?!need|want|prefer|book|schedul|hop|reserv|confirm|ask|request|mov|chang|reschedul|agree)\w+ed)
-    |(?<aside>open(?!\s(?:slot|spot|space|time|app))|opens|close[sd]?|hours|every|each|usually|always|expires?|ends|(?:it's|it is) (?:already|now|only)|
+    |(?<aside>open(?!\s(?:slot|spot|space|time|app))|opens|close[sd]?|hours|every|each(?= $)|usually|always|expires?|ends|(?:it's|it is) (?:already|now|only)|
       (?:my|our|the) (?:wedding|party|flight|birthday|event|lease|closing|move|trip|sale|offer) (?:is|starts))
     |(?<wanted>can|could|would|will|shall|should|let's|please|want|wanted|need|needs|prefer|like|hoping|how about|what about|
-      book|schedule|appointment|come|call|visit|meet|free|available|make (?:it|that)|try|see you|actually|(?:have|got) (?:an? )?(?:\w+ )?open\w*)
+      book|schedule|appointment|come|call|visit|meet|free|available|make (?:it|that)|try|see you|actually|meant?|(?:change|move|switch|push|reschedule|set|put|do)|go with|rather|sorry|(?:have|got) (?:an? )?(?:\w+ )?open\w*)
     )\b`.source,
   'gi',
 )
@@ -28,12 +31,13 @@ const REFUSED_AFTER = words`^\W?(?:\s?\w+ ){0,1}?\s?(?:(?:does|do|wo|would|is|ar
   |(?:is |are |'s )(?:no good|bad|out|impossible|difficult|hard|full|(?:fully |all |already )booked|booked up|(?:already )?taken|unavailable|(?:a (?:bit|little) |way )?too \w+)
   |no longer works|no good|i(?: can'?t| cannot)(?: (?:do|make|come)\b| ?$)|(?:i'm|i am|we're|we are) (?:busy|away|working|at work|out|closed|full|not \w+))\b`
 const PAST_AFTER = words`^,? ?(?:(?:it|i|we|the \w+|my \w+|our \w+) (?:started|began|noticed|broke|stopped|had|found|saw|came|went|got|called)|was)\b`
+const WANTED_AFTER = words`^(?: ?\?| (?:instead|please|then|works|suits|would|will|(?:is|sounds|seems) (?:\w+ )?(?:better|best|good|fine|great|ok|okay|perfect))\b)`
 /** "Not before 3" and "away until Monday" say from when they can. */
-const FROM_THEN = words`\b(?:until|till?|before) (?:about |around |the )?$`
+const FROM_THEN = words`\b(?:until|till?|before) (?:after |about |around |the )?$`
 const CLAUSE_BREAK = /[!?;\n]|\.(?!\w)|,(?! ?$)|\b(?:but(?! $)|so|however)\b/gi
 
 export interface Verdict {
-  /** Null when nothing around the phrase says why it was said. */
+  /** Null when the phrase stands nearly alone, as an answer does. */
   stance: Stance | null
   /** How far into the text the verdict reached. The next phrase must not read those words as its own. */
   readUpTo: number
@@ -61,9 +65,9 @@ export function judge(text: string, phrase: Span, room: Span): Verdict {
 
 function stanceOf(cue: Record<string, string | undefined> | undefined, before: string, after: string): Stance | null {
   if (/^ (?:right )?now\b/i.test(after) && /\bit(?:'s| is) $/i.test(before)) return 'aside'
-  if (!cue) return PAST_AFTER.test(after) ? 'past' : null
-  if (cue.refused)
-    return FROM_THEN.test(before) || (/\bafter $/i.test(before) && /until|till?/i.test(before)) ? 'wanted' : 'refused'
+  if (!cue && PAST_AFTER.test(after)) return 'past'
+  if (!cue) return /(?:\S+ +){3}$/.test(before) && !WANTED_AFTER.test(after) ? 'incidental' : null
+  if (cue.refused) return FROM_THEN.test(before) ? 'wanted' : 'refused'
   if (cue.past) return 'past'
   return cue.aside ? 'aside' : 'wanted'
 }

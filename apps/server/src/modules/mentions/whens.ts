@@ -49,7 +49,7 @@ const COUNTS: Record<string, number> = { a: 1, an: 1, fifteen: 15, twenty: 20, t
 
 const JOINING =
   '(?:(?:at|@|on|of|for|from|by|the|around|about|between|after|before|say|maybe|any ?time|some ?time|in|-|–)\\s*){0,3}'
-const TIGHT_GAP = new RegExp(`^\\.?\\s*${JOINING}$`, 'i')
+const TIGHT_GAP = new RegExp(`^\\s*${JOINING}$`, 'i')
 const COMMA_GAP = new RegExp(`^\\s*[,(]\\s*${JOINING}$`, 'i')
 const LIST_GAP = /^\s*(?:,? ?(?:or|and|nor)(?: maybe| even| else)?|\/|-|–|to|through|thru)\s*(?:on |at |the )?$/i
 const SECOND_CHOICE =
@@ -117,6 +117,19 @@ function inLists(text: string, phrases: Phrase[]): Phrase[][] {
   return lists.reverse().map((list: Phrase[]) => list.reverse())
 }
 
+/** "Mon-Fri" tells of a routine, and names no day. */
+function isRunOfDays(text: string, [first, second]: Phrase[]): boolean {
+  return first?.day?.form === 'weekday' && second?.day?.form === 'weekday' && /-|–|to|thr/i.test(between(text, first, second))
+}
+
+/** Where the words leave the stance open, the operator's question settles it. */
+function inAnswer(stance: Stance | null, question: Question | null): Stance {
+  if (stance !== null && stance !== 'incidental') return stance
+  if (question === 'past') return 'past'
+  if (question === 'ending') return 'aside'
+  return stance === null || question === 'time' || question === 'day' ? 'wanted' : stance
+}
+
 function settle(phrase: Phrase, stance: Stance, now: WallClock, { timezone }: Setting): Omit<When, 'fallback'> {
   const { start, end, part } = phrase
   let time = phrase.time && inPartOfDay(phrase.time, part)
@@ -133,7 +146,9 @@ function settle(phrase: Phrase, stance: Stance, now: WallClock, { timezone }: Se
     else if (time?.loose && !stillAhead && time.minutes < 720) time = { ...time, minutes: time.minutes + 720 }
   }
   const over = day !== undefined && day < now.day
-  return { start, end, day, form: phrase.day?.form, time, part, stance: over ? 'past' : stance }
+  // "It's really cold today" asks for nothing.
+  const remark = stance === 'incidental' && day === now.day && !time
+  return { start, end, day, form: phrase.day?.form, time, part, stance: over ? 'past' : remark ? 'aside' : stance }
 }
 
 /** The days and times in one message, in order. */
@@ -147,7 +162,7 @@ export async function findWhens(text: string, setting: Setting, pause: Pause): P
   )
   const others = await findInPieces<Phrase>(blankOut(text, times), pause, (piece: string) =>
     withoutOverlaps([
-      ...findPartsOfDay(piece, asked).map(({ today, ...found }) => (today ? { ...found, day: onDay(now.day) } : found)),
+      ...findPartsOfDay(piece, setting.expectation !== 'none').map(({ today, ...found }) => (today ? { ...found, day: onDay(now.day) } : found)),
       ...findDays(piece, now.day, setting.country, asked),
     ]),
   )
@@ -160,15 +175,13 @@ export async function findWhens(text: string, setting: Setting, pause: Pause): P
     const span = { start: list[0]?.start ?? 0, end: list.at(-1)?.end ?? 0 }
     const lead = text.slice(Math.max(readUpTo, span.start - LONGEST_GAP), span.start)
     const verdict = judge(text, span, { start: readUpTo, end: lists[index + 1]?.[0]?.start ?? text.length })
-    // "We're open Monday to Friday, 9 to 5": with no cue of its own, a phrase goes on with the last one's story.
     const previous = whens.at(-1)?.stance
+    // "We're open Monday to Friday, 9 to 5": with no cue of its own, a phrase goes on with the last one's story.
     const carried = (previous === 'past' || previous === 'aside') && lead.length < 15 && !/[.!?]/.test(lead)
-    // "It's really cold today" asks for nothing.
-    const aboutToday = !asked && list[0]?.day?.ahead === now.day && !list[0].time && /(?:\w+ ){3}$/.test(lead)
-    const remark = aboutToday || setting.question === 'ending'
-    const unspoken = carried ? previous : setting.question === 'past' ? 'past' : remark ? 'aside' : 'wanted'
-    const stance = setting.stance ?? verdict.stance ?? unspoken
-    const secondChoice = previous === 'wanted' && SECOND_CHOICE.test(lead)
+    const stance =
+      setting.stance ??
+      (isRunOfDays(text, list) ? 'aside' : carried && !verdict.stance ? previous : inAnswer(verdict.stance, setting.question))
+    const secondChoice = (previous === 'wanted' || previous === 'incidental') && SECOND_CHOICE.test(lead)
     for (const phrase of list) {
       whens.push({ ...settle(phrase, stance, now, setting), fallback: secondChoice || phrase !== list[0] })
     }
