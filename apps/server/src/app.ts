@@ -13,9 +13,12 @@ import { accountRoutes } from './modules/accounts/routes'
 import { eventRoutes } from './modules/events/routes'
 import { intakeRoutes } from './modules/intake/routes'
 import { leadRoutes } from './modules/leads/routes'
+import { mentionRoutes } from './modules/mentions/routes'
 import { eraseOldPushes } from './modules/pushes/devices'
 import { startRelay } from './modules/pushes/relay'
 import { pushRoutes } from './modules/pushes/routes'
+import { startIndexing } from './modules/search/indexer'
+import { searchRoutes } from './modules/search/routes'
 import { createGuards } from './modules/sessions/guards'
 import { sessionRoutes } from './modules/sessions/routes'
 import { eraseExpiredSessions } from './modules/sessions/tokens'
@@ -31,6 +34,8 @@ export function allRoutes(backend: Backend): Route[] {
     ...intakeRoutes,
     ...leadRoutes,
     ...transcriptRoutes,
+    ...mentionRoutes(backend),
+    ...searchRoutes,
     ...eventRoutes,
     ...pushRoutes(backend),
   ])
@@ -41,7 +46,7 @@ function startJobs(backend: Backend): Job[] {
     await eraseExpiredSessions(backend)
     if (await eraseOldPushes(backend)) tidying.wake()
   })
-  return [tidying, ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : [])]
+  return [tidying, startIndexing(backend), ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : [])]
 }
 
 export interface ServerOptions extends BackendOptions {

@@ -32,7 +32,10 @@ export const chatMentions = z.object({
 export type ChatMentions = z.infer<typeof chatMentions>
 
 export const whenQuery = z.object({
-  text: z.string('Text is required').max(2 * LIMITS.taskTitleLength, 'That text is too long for a task title'),
+  text: z
+    .string()
+    .max(2 * LIMITS.taskTitleLength, 'That text is too long for a task title')
+    .default(''),
   /** By default, the account's. */
   timezone: timeZoneField.optional(),
 })

@@ -4,7 +4,7 @@ import { LIMITS } from './limits'
 import { pageQuery } from './paging'
 
 export const searchQuery = pageQuery.extend({
-  q: trimmedText('Search text', LIMITS.searchLength),
+  q: trimmedText('Search text', LIMITS.searchLength).default(''),
   website_id: idField.optional(),
 })
 export type SearchQuery = z.infer<typeof searchQuery>

@@ -5,3 +5,12 @@ export { AccountScope, SystemScope } from './scopes'
 export { IN_MEMORY } from './sqlite-engine'
 export { openStore, type Store } from './store'
 export type { AccountTables, ScopedTables } from './tables'
+export {
+  findByWords,
+  type IndexedText,
+  indexWords,
+  newestText,
+  SHELF_SIZE,
+  type TextKind,
+  textOfKey,
+} from './word-index'

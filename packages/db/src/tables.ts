@@ -86,6 +86,8 @@ export interface AccountTables {
       summary: string
       created_at: Instant
     }
+  /** Messages and notes whose words the search index has yet to take in. Triggers fill it. */
+  unindexed_texts: Owned & { key: number }
   read_marks: Owned & { lead_id: string; user_id: string; read_at: Instant }
   notes: Owned &
     Sequenced & {

@@ -1,10 +1,11 @@
 import { idParams } from '@leadcrm/contract/fields'
 import { lead, leadPatch, leadsQuery, newLead, readRequest } from '@leadcrm/contract/leads'
-import { pageOf } from '@leadcrm/contract/paging'
+import { pageOf, pageQuery } from '@leadcrm/contract/paging'
 import { route, type Route } from '../../http/route'
 import { createLead, deleteLead, updateLead } from './edit'
 import { listLeads } from './list'
 import { markLeadRead } from './read-marks'
+import { listRelatedLeads } from './related'
 import { getLead } from './view'
 
 export const leadRoutes: Route[] = [
@@ -38,6 +39,17 @@ export const leadRoutes: Route[] = [
     params: idParams,
     reply: lead,
     handle: ({ caller, params }) => getLead(caller.scope, caller, params.id),
+  }),
+  route({
+    name: 'listRelatedLeads',
+    summary: 'Other leads with the same email or phone, newest first',
+    method: 'GET',
+    path: '/leads/:id/related',
+    access: 'member',
+    params: idParams,
+    query: pageQuery,
+    reply: pageOf(lead),
+    handle: ({ caller, params, query }) => listRelatedLeads(caller, params.id, query),
   }),
   route({
     name: 'updateLead',

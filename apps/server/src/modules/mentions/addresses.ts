@@ -1,6 +1,7 @@
 import { isEmail } from '@leadcrm/contract/contact'
 import { find } from 'linkifyjs'
-import type { Pause, Span } from './spans'
+import type { Pause } from '../../core/pause'
+import type { Span } from './spans'
 
 export interface Address extends Span {
   kind: 'email' | 'link'

@@ -15,7 +15,7 @@ export function smallNumber(text: string): number {
 
 /** Words that can follow an hour or an ordinal. Anything else is what it counts: "3 windows", "the 2nd floor". */
 export const NOT_A_NOUN = new RegExp(
-  `^(?:\\s*(?:$|[!?;)\\n\\uFFFC]|[.,](?!\\d)|[-–—] (?!\\d)|\\p{Extended_Pictographic})|\\s+(?:on|at|in the|or|and|if|is|isn't|it is|it's|works?|suits?|would|will|won't|does|doesn't|` +
+  `^(?:\\s*(?:$|[!?;)\\n\\uFFFC]|[.,](?!\\d)|[-–—] (?!\\d)|\\p{Extended_Pictographic})|\\s+(?:on (?:the|that|this|next|a|my|either|\\d\\S*|${WEEKDAY}|${MONTH})|on(?= \\uFFFC)|at|in the|or|and|if|is|isn't|it is|it's|works?|suits?|would|will|won't|does|doesn't|` +
     `should|could|can|might|sounds?|seems?|please|pls|then|instead|rather|not|sharp|so|but|though|too|ok(?:ay)?|fine|thanks?|when|because|as|for|to (?!\\d)|with|i|we|you|` +
     `around|after|before|between|from|works|today|tonight|this|next|that|the|morning|afternoon|evening|maybe|actually|${TOMORROW}|${WEEKDAY}|${MONTH} \\d+\\w*)\\b)`,
   'iu',

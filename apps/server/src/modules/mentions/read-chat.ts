@@ -1,10 +1,11 @@
 import type { ChatMentions, Mention } from '@leadcrm/contract/mentions'
 import type { TranscriptMessage } from '@leadcrm/contract/transcript'
+import { createPause, type Pause } from '../../core/pause'
 import { findAddresses } from './addresses'
 import { Arrangement } from './follow-up'
 import { findPhones } from './phones'
 import { plainPunctuation } from './phrases'
-import { blankOut, byStart, createPause, findInPieces, type Pause } from './spans'
+import { blankOut, byStart, findInPieces } from './spans'
 import { dateText, timeText } from './wall-clock'
 import { findWhens, type Locale, type When } from './whens'
 

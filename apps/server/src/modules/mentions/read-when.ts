@@ -1,7 +1,7 @@
 import type { TypedWhen } from '@leadcrm/contract/mentions'
+import { createPause } from '../../core/pause'
 import { choicesIn, slotInstant } from './follow-up'
 import { plainPunctuation } from './phrases'
-import { createPause } from './spans'
 import { findWhens, type Locale, type When } from './whens'
 
 const LEAD_IN = /(?:\b(?:on|at|by|for|due|around|about|between|from|before|after|the) |@ ?){1,3}$/i

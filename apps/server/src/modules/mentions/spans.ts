@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises'
+import type { Pause } from '../../core/pause'
 
 export interface Span {
   start: number
@@ -8,20 +8,6 @@ export interface Span {
 const PIECE_LENGTH = 300
 /** Longer than any phrase, and than the context that any rule reads beside one. */
 const MARGIN = 100
-const TURN_MS = 4
-
-export type Pause = () => Promise<void> | undefined
-
-/** Await the result between pieces of work: it lets other requests run once this one has had its turn. */
-export function createPause(): Pause {
-  let turnStart = performance.now()
-  return () => {
-    if (performance.now() - turnStart < TURN_MS) return undefined
-    return setImmediate().then(() => {
-      turnStart = performance.now()
-    })
-  }
-}
 
 /** Runs a finder on short overlapping pieces, because the libraries take quadratic time on some long texts. */
 export async function findInPieces<Found extends Span>(

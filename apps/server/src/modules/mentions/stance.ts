@@ -60,7 +60,9 @@ export function judge(text: string, phrase: Span, room: Span): Verdict {
     /^\s*(?:it )?(?:on |at )?$/i.test(after.slice(refusal[0].length))
   if (refusal && !aboutNext) return { stance: 'refused', readUpTo: phrase.end + refusal[0].length }
 
-  return { stance: stanceOf(cue, before, after), readUpTo: phrase.end }
+  // A question mark alone does not make "Isn't it lovely today?" a request.
+  const today = /^today$/i.test(text.slice(phrase.start, phrase.end))
+  return { stance: stanceOf(cue, before, today ? after.replace('?', '.') : after), readUpTo: phrase.end }
 }
 
 function stanceOf(cue: Record<string, string | undefined> | undefined, before: string, after: string): Stance | null {

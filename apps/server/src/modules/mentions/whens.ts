@@ -1,10 +1,11 @@
 import type { PartOfDay } from '@leadcrm/contract/mentions'
+import type { Pause } from '../../core/pause'
 import { findClockTimes, type ClockTime, type Expectation } from './clock-times'
 import { findDays, type SaidDay } from './days'
 import { findPartsOfDay, inPartOfDay } from './parts-of-day'
 import { SMALL_NUMBER, smallNumber } from './phrases'
 import type { Question } from './question'
-import { blankOut, findInPieces, withoutOverlaps, words, type Pause, type Span } from './spans'
+import { blankOut, findInPieces, withoutOverlaps, words, type Span } from './spans'
 import { judge, type Stance } from './stance'
 import { calendarOf, instantOf, wallClockAt, type WallClock } from './wall-clock'
 
@@ -119,7 +120,11 @@ function inLists(text: string, phrases: Phrase[]): Phrase[][] {
 
 /** "Mon-Fri" tells of a routine, and names no day. */
 function isRunOfDays(text: string, [first, second]: Phrase[]): boolean {
-  return first?.day?.form === 'weekday' && second?.day?.form === 'weekday' && /-|–|to|thr/i.test(between(text, first, second))
+  return (
+    first?.day?.form === 'weekday' &&
+    second?.day?.form === 'weekday' &&
+    /-|–|to|thr/i.test(between(text, first, second))
+  )
 }
 
 /** Where the words leave the stance open, the operator's question settles it. */
@@ -162,7 +167,9 @@ export async function findWhens(text: string, setting: Setting, pause: Pause): P
   )
   const others = await findInPieces<Phrase>(blankOut(text, times), pause, (piece: string) =>
     withoutOverlaps([
-      ...findPartsOfDay(piece, setting.expectation !== 'none').map(({ today, ...found }) => (today ? { ...found, day: onDay(now.day) } : found)),
+      ...findPartsOfDay(piece, setting.expectation !== 'none').map(({ today, ...found }) =>
+        today ? { ...found, day: onDay(now.day) } : found,
+      ),
       ...findDays(piece, now.day, setting.country, asked),
     ]),
   )
@@ -180,7 +187,11 @@ export async function findWhens(text: string, setting: Setting, pause: Pause): P
     const carried = (previous === 'past' || previous === 'aside') && lead.length < 15 && !/[.!?]/.test(lead)
     const stance =
       setting.stance ??
-      (isRunOfDays(text, list) ? 'aside' : carried && !verdict.stance ? previous : inAnswer(verdict.stance, setting.question))
+      (isRunOfDays(text, list)
+        ? 'aside'
+        : carried && !verdict.stance
+          ? previous
+          : inAnswer(verdict.stance, setting.question))
     const secondChoice = (previous === 'wanted' || previous === 'incidental') && SECOND_CHOICE.test(lead)
     for (const phrase of list) {
       whens.push({ ...settle(phrase, stance, now, setting), fallback: secondChoice || phrase !== list[0] })

@@ -1,19 +1,49 @@
 import { idParams } from '@leadcrm/contract/fields'
-import { pageOf } from '@leadcrm/contract/paging'
-import { transcriptMessage, transcriptQuery } from '@leadcrm/contract/transcript'
+import {
+  transcriptFindQuery,
+  transcriptMatches,
+  transcriptPage,
+  transcriptQuery,
+  transcriptSummary,
+  transcriptSummaryQuery,
+} from '@leadcrm/contract/transcript'
 import { route, type Route } from '../../http/route'
-import { getTranscript } from './service'
+import { findInTranscript, getTranscript, summarizeTranscript } from './service'
 
 export const transcriptRoutes: Route[] = [
   route({
     name: 'getTranscript',
-    summary: "A lead's chat, oldest first",
+    summary: "A page of a lead's chat, oldest first: from its start, from its end or at a message",
     method: 'GET',
     path: '/leads/:id/transcript',
     access: 'member',
     params: idParams,
     query: transcriptQuery,
-    reply: pageOf(transcriptMessage),
+    reply: transcriptPage,
     handle: ({ caller, params, query }) => getTranscript(caller.scope, params.id, query),
+  }),
+  route({
+    name: 'getTranscriptSummary',
+    summary: "A chat's size and span, and the first message that the reader has not seen",
+    method: 'GET',
+    path: '/leads/:id/transcript/summary',
+    access: 'member',
+    params: idParams,
+    query: transcriptSummaryQuery,
+    reply: transcriptSummary,
+    handle: ({ caller, params, query }) => summarizeTranscript(caller.scope, params.id, query.seen),
+  }),
+  route({
+    name: 'findInTranscript',
+    summary: 'The messages of one chat that hold some text, ignoring case and accents',
+    method: 'GET',
+    path: '/leads/:id/transcript/matches',
+    access: 'member',
+    params: idParams,
+    query: transcriptFindQuery,
+    reply: transcriptMatches,
+    handle: async ({ caller, params, query }) => ({
+      message_ids: await findInTranscript(caller.scope, params.id, query.q),
+    }),
   }),
 ]
