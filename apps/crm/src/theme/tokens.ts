@@ -20,6 +20,10 @@ const light = {
   violet: '#6d28d9',
   success: '#047857',
   danger: '#b91c1c',
+  /** Behind a search match, and behind the match that the reader is at. */
+  mark: '#fde68a',
+  currentMark: '#fbbf24',
+  onCurrentMark: '#262626',
 }
 
 export type Colors = typeof light
@@ -42,6 +46,9 @@ const dark: Colors = {
   violet: '#a78bfa',
   success: '#34d399',
   danger: '#f87171',
+  mark: '#5f4510',
+  currentMark: '#fbbf24',
+  onCurrentMark: '#141414',
 }
 
 export const palettes = { light, dark }

@@ -11,15 +11,16 @@ const NO_APP: Record<Channel, string> = {
 
 interface Contact {
   can: (channel: Channel) => boolean
-  start: (channel: Channel) => void
+  /** `address` is a phone or email from a chat or note, to use in place of the lead's own. */
+  start: (channel: Channel, address?: string) => void
 }
 
 /** Every call, text and email to a lead starts here. */
 export function useContact(lead: Pick<Lead, 'id' | 'email' | 'phone'>): Contact {
   return {
     can: (channel) => contactLink(lead, channel) !== null,
-    start: (channel) => {
-      const link = contactLink(lead, channel)
+    start: (channel, address) => {
+      const link = contactLink(address ? { phone: address, email: address } : lead, channel)
       if (link) openURL(link).catch(() => showToast(NO_APP[channel]))
     },
   }
