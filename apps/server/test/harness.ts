@@ -26,13 +26,17 @@ export async function freshEnvironment(): Promise<Record<string, string>> {
  * Its clock runs, can be moved, and is put right before each test. Each test takes a team of its own.
  */
 export async function serverForTests(env: Record<string, string> = {}) {
-  let offset = 0
+  let read = Date.now
   const clock = {
-    now: () => Date.now() + offset,
-    set: (instant: string) => void (offset = Date.parse(instant) - Date.now()),
-    advance: (milliseconds: number) => void (offset += milliseconds),
+    now: () => read(),
+    set(instant: string) {
+      const offset = Date.parse(instant) - Date.now()
+      read = () => Date.now() + offset
+    },
+    advance: (milliseconds: number) => clock.set(new Date(read() + milliseconds).toISOString()),
+    freeze: (instant: string) => void (read = () => Date.parse(instant)),
   }
-  beforeEach(() => void (offset = 0))
+  beforeEach(() => void (read = Date.now))
 
   const settings = readSettings({ ...(await freshEnvironment()), ...env })
   let running = await startServer(settings, { clock: clock.now })
