@@ -10,10 +10,13 @@ import { withOpenApi } from './http/openapi'
 import type { Route } from './http/route'
 import { webHandler } from './http/web'
 import { accountRoutes } from './modules/accounts/routes'
+import { eraseDeleted } from './modules/activity/deleted'
+import { activityRoutes } from './modules/activity/routes'
 import { eventRoutes } from './modules/events/routes'
 import { intakeRoutes } from './modules/intake/routes'
 import { leadRoutes } from './modules/leads/routes'
 import { mentionRoutes } from './modules/mentions/routes'
+import { noteRoutes } from './modules/notes/routes'
 import { eraseOldPushes } from './modules/pushes/devices'
 import { startRelay } from './modules/pushes/relay'
 import { pushRoutes } from './modules/pushes/routes'
@@ -22,6 +25,7 @@ import { searchRoutes } from './modules/search/routes'
 import { createGuards } from './modules/sessions/guards'
 import { sessionRoutes } from './modules/sessions/routes'
 import { eraseExpiredSessions } from './modules/sessions/tokens'
+import { taskRoutes } from './modules/tasks/routes'
 import { transcriptRoutes } from './modules/transcript/routes'
 import { startOutbox } from './realtime/outbox'
 import { attachSockets } from './realtime/sockets'
@@ -37,6 +41,9 @@ export function allRoutes(backend: Backend): Route[] {
     ...mentionRoutes(backend),
     ...searchRoutes,
     ...eventRoutes,
+    ...noteRoutes,
+    ...taskRoutes,
+    ...activityRoutes,
     ...pushRoutes(backend),
   ])
 }
@@ -44,6 +51,7 @@ export function allRoutes(backend: Backend): Route[] {
 function startJobs(backend: Backend): Job[] {
   const tidying = repeat(backend.log, 'Tidying', HOUR, async () => {
     await eraseExpiredSessions(backend)
+    await eraseDeleted(backend)
     if (await eraseOldPushes(backend)) tidying.wake()
   })
   return [tidying, startIndexing(backend), ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : [])]

@@ -98,6 +98,7 @@ export interface AccountTables {
       body: string
       outcome: ContactOutcome | null
       message_id: string | null
+      quote: string | null
       pinned: Generated<boolean>
       created_at: Instant
       edited_at: Instant | null
@@ -117,9 +118,12 @@ export interface AccountTables {
       done: Generated<boolean>
       done_at: Instant | null
       done_by: string | null
+      done_by_name: string | null
       assignee_id: string
+      assignee_name: string
       creator_id: string
       message_id: string | null
+      quote: string | null
       created_at: Instant
       deleted_at: Instant | null
     }

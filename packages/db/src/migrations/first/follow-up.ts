@@ -12,6 +12,7 @@ export function followUpTables({ seq, instant }: Ddl): string[] {
       body text not null,
       outcome text,
       message_id text,
+      quote text,
       pinned boolean not null default false,
       created_at ${instant} not null,
       edited_at ${instant},
@@ -19,6 +20,9 @@ export function followUpTables({ seq, instant }: Ddl): string[] {
     )`,
     'create index notes_by_lead on notes (lead_id, created_at, seq)',
     'create index contacts_by_lead on notes (lead_id, seq) where outcome is not null and deleted_at is null',
+    'create index pinned_notes on notes (lead_id, created_at, seq) where pinned = true',
+    'create index quoting_notes on notes (lead_id) where message_id is not null',
+    "create index notes_to_erase on notes (deleted_at) where deleted_at is not null and body <> ''",
     `create table tasks (
       seq ${seq},
       id text not null unique,
@@ -33,12 +37,19 @@ export function followUpTables({ seq, instant }: Ddl): string[] {
       done boolean not null default false,
       done_at ${instant},
       done_by text,
+      done_by_name text,
       assignee_id text not null,
+      assignee_name text not null,
       creator_id text not null,
       message_id text,
+      quote text,
       created_at ${instant} not null,
       deleted_at ${instant}
     )`,
     'create index tasks_by_lead on tasks (lead_id, done, due_at, seq)',
+    'create index completed_tasks on tasks (lead_id, done, done_at, seq) where done_at is not null',
+    'create index quoting_tasks on tasks (lead_id) where message_id is not null',
+    "create index tasks_to_erase on tasks (deleted_at) where deleted_at is not null and title <> ''",
+    "create index history_events on lead_events (lead_id, created_at, seq) where type <> 'note_added'",
   ]
 }
