@@ -1,15 +1,5 @@
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
 import { defineConfig } from '@playwright/test'
-
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
-
-/** CHROMIUM_PATH, else one on the PATH. With neither, Playwright uses its own. */
-function chromiumPath(): string | undefined {
-  const folders = process.env.PATH?.split(delimiter) ?? []
-  const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync)
-  return process.env.CHROMIUM_PATH || onPath
-}
+import { chromiumPath } from './scripts/lib/chromium'
 
 export default defineConfig({
   testDir: 'e2e',

@@ -7,6 +7,10 @@ import { fileURLToPath } from 'node:url'
 const PNPM = 'pnpm@12.31.0'
 const STAMP = 'node_modules/.leadcrm-installed'
 
+const [task] = process.argv.splice(2, 1)
+// npm runs `prepare` before it packs or installs from git. pnpm runs it too, during the install below.
+if (task === 'prepare' && process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit(0)
+
 process.chdir(fileURLToPath(new URL('..', import.meta.url)))
 
 const [major = 0, minor = 0] = process.versions.node.split('.').map(Number)
@@ -33,5 +37,4 @@ if (installed !== wanted) {
 
 const { register } = await import('tsx/esm/api')
 register()
-const [task] = process.argv.splice(2, 1)
-await import(`./${task}.ts`)
+await import(task === 'prepare' ? './build.ts' : `./${task}.ts`)

@@ -9,10 +9,33 @@ const { db } = server.backend().store.account(ours.account_id)
 
 test('a query that names no account reads one account, at any depth', async () => {
   const onlyOurs = [{ id: ourLead.id }]
-  expect(await db.selectFrom('leads').select('id').where(sql<boolean>`true or true`).execute()).toEqual(onlyOurs)
-  expect(await db.selectFrom('accounts').innerJoin('leads as l', (join) => join.onTrue()).select('l.id').execute()).toEqual(onlyOurs)
-  expect(await db.selectFrom(({ selectFrom }) => selectFrom('leads').select('id').as('inner')).selectAll().execute()).toEqual(onlyOurs)
-  expect(await db.selectFrom('leads').select('id').union(({ selectFrom }) => selectFrom('leads').select('id')).execute()).toEqual(onlyOurs)
+  expect(
+    await db
+      .selectFrom('leads')
+      .select('id')
+      .where(sql<boolean>`true or true`)
+      .execute(),
+  ).toEqual(onlyOurs)
+  expect(
+    await db
+      .selectFrom('accounts')
+      .innerJoin('leads as l', (join) => join.onTrue())
+      .select('l.id')
+      .execute(),
+  ).toEqual(onlyOurs)
+  expect(
+    await db
+      .selectFrom(({ selectFrom }) => selectFrom('leads').select('id').as('inner'))
+      .selectAll()
+      .execute(),
+  ).toEqual(onlyOurs)
+  expect(
+    await db
+      .selectFrom('leads')
+      .select('id')
+      .union(({ selectFrom }) => selectFrom('leads').select('id'))
+      .execute(),
+  ).toEqual(onlyOurs)
 })
 
 test('a write that names no account changes one account', async () => {
@@ -21,7 +44,13 @@ test('a write that names no account changes one account', async () => {
     await change.db.deleteFrom('lead_events').execute()
     await change.db
       .insertInto('websites')
-      .values({ id: theirs.websites[0].id, domain: 'x.example.test', label: 'Taken', active: true, created_at: change.now })
+      .values({
+        id: theirs.websites[0].id,
+        domain: 'x.example.test',
+        label: 'Taken',
+        active: true,
+        created_at: change.now,
+      })
       .onConflict((same) => same.column('id').doUpdateSet({ label: 'Taken' }))
       .execute()
   })

@@ -8,7 +8,8 @@ const server = await serverForTests()
 
 async function teamWithLead(fields = {}) {
   const team = await server.team()
-  const add = (more: object) => team.member.post('/leads', { website_id: team.websites[0].id, name: 'Tom Becker', ...more })
+  const add = (more: object) =>
+    team.member.post('/leads', { website_id: team.websites[0].id, name: 'Tom Becker', ...more })
   const { body: lead } = await add({ phone: '(312) 555-0142', ...fields })
   return { ...team, add, lead, path: `/leads/${lead.id}` }
 }
@@ -29,7 +30,10 @@ test('a manual lead keeps its phone as typed, starts New, and is unread only for
 
 test.each([
   [{}, { email: 'Add an email or phone' }],
-  [{ name: ' ', phone: '' }, { name: 'Name is required', email: 'Add an email or phone' }],
+  [
+    { name: ' ', phone: '' },
+    { name: 'Name is required', email: 'Add an email or phone' },
+  ],
   [{ name: 'x'.repeat(121), phone: '5550142' }, { name: 'Name can have at most 120 characters' }],
   [{ email: 'dana@' }, { email: 'Enter a valid email address' }],
   [{ phone: '555-014' }, { phone: 'Enter a phone of 7 to 20 digits, with an optional +' }],
@@ -44,9 +48,15 @@ test.each([
 
 test('repeating an id answers the stored lead; an id in use elsewhere is refused', async () => {
   const { add, lead, chat } = await teamWithLead({ id: randomUUID() })
-  expect(await add({ id: lead.id.toUpperCase(), name: 'Other', phone: '5550100' })).toMatchObject({ status: 200, body: lead })
+  expect(await add({ id: lead.id.toUpperCase(), name: 'Other', phone: '5550100' })).toMatchObject({
+    status: 200,
+    body: lead,
+  })
   for (const { id } of [await chat(), (await teamWithLead()).lead]) {
-    expect((await add({ id, phone: '5550100' })).body).toEqual({ code: 'id_taken', message: 'This id is already in use' })
+    expect((await add({ id, phone: '5550100' })).body).toEqual({
+      code: 'id_taken',
+      message: 'This id is already in use',
+    })
   }
 })
 
@@ -120,11 +130,18 @@ test("the inbox holds other people's events, read with their lead or all at once
   await owner.patch(path, { version: 1, status: 'lost' })
   await chat()
   await owner.put(`${path}/read`)
-  expect(await inbox()).toEqual([['Dana Ruiz', false], ['Tom Becker', true]])
+  expect(await inbox()).toEqual([
+    ['Dana Ruiz', false],
+    ['Tom Becker', true],
+  ])
 
   await owner.post('/events/read-all')
   await chat({ name: 'Omar' })
-  expect(await inbox()).toEqual([['Omar', false], ['Dana Ruiz', true], ['Tom Becker', true]])
+  expect(await inbox()).toEqual([
+    ['Omar', false],
+    ['Dana Ruiz', true],
+    ['Tom Becker', true],
+  ])
   expect((await owner.get('/unread')).body).toEqual({ leads: 2, events: 1 })
 })
 
@@ -138,7 +155,8 @@ test('a manual lead is deleted by its creator or an owner; a chat lead by no one
   expect((await owner.delete(`/leads/${(await add({ phone: '5550100' })).body.id}`)).status).toBe(204)
 
   expect((await owner.get(path)).status).toBe(404)
-  for (const list of ['/events', '/pushes/missed']) expect(await owner.all(list)).toMatchObject([{ lead_id: fromChat.id }])
+  for (const list of ['/events', '/pushes/missed'])
+    expect(await owner.all(list)).toMatchObject([{ lead_id: fromChat.id }])
   expect(await owner.all('/leads?q=becker')).toEqual([])
   await expect.poll(() => heard.syncs.map(({ kind }) => kind)).toEqual(['lead_deleted', 'lead_deleted'])
 })

@@ -14,7 +14,8 @@ test('search ignores case, accents and the punctuation of phones, and treats wil
   const found = async (q: string) =>
     (await owner.all(`/leads?q=${encodeURIComponent(q)}`)).map(({ name }) => name.split(' ')[0]).join()
 
-  for (const q of ['jose', 'JOSÉ', 'muller jos', '555-0142', '(312) 555 0142', '+1 312 555 0142']) expect(await found(q), q).toBe('José')
+  for (const q of ['jose', 'JOSÉ', 'muller jos', '555-0142', '(312) 555 0142', '+1 312 555 0142'])
+    expect(await found(q), q).toBe('José')
   for (const q of ['soren', "o'brien", 'a_b', '%', '_', '"dry"', '24-7', '\\']) expect(await found(q), q).toBe('Søren')
   for (const q of ['ИВАНА', '李', '7735550199', '+1 773 555 0199']) expect(await found(q), q).toBe('Ивана')
   for (const q of ['jose brien', '" OR "a', 'j%e', 'NEAR(']) expect(await found(q), q).toBe('')

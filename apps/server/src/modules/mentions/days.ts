@@ -66,7 +66,10 @@ const STRETCH: Parser = phraseParser(
 )
 
 /** Chrono's parsers, without its refiners: they join days to times and into ranges, which is done here by other rules. */
-const READER = new Chrono({ parsers: [STRETCH, NEARBY_DAY, SHORT_WEEKDAY, DATE_OF_MONTH, ...casual.parsers], refiners: [] })
+const READER = new Chrono({
+  parsers: [STRETCH, NEARBY_DAY, SHORT_WEEKDAY, DATE_OF_MONTH, ...casual.parsers],
+  refiners: [],
+})
 const MAY_HOLD_ONE = words`\d(?:[/.-]\d|st|nd|rd|th)|(?:\b|\d)(?:${WEEKDAY}|${MONTH}|${TOMORROW}|today|yesterday|days?|week(?:s|end)?|month|${ORDINALS.join('|')}|thirtieth)\b`
 const LAST_DAY = dayOf(9999, 12, 30) ?? 0
 const MONTH_FIRST = new Set([
@@ -100,7 +103,9 @@ function isMeantAsDay(phrase: string, before: string, after: string, asked: bool
     if (/(?:\b(?:the|of|in|i|we|he|she|it|has|have|full|direct) |')$/i.test(before)) return false
     return (
       (introduced && NOT_A_NOUN.test(after)) ||
-      /^\.?,? (?:at |the |@ ?)?(?:[\d\uFFFC]|morning|afternoon|evening|works|or )|^ ?(?:-|to) ?(?:fri|sat|sun)/i.test(after) ||
+      /^\.?,? (?:at |the |@ ?)?(?:[\d\uFFFC]|morning|afternoon|evening|works|or )|^ ?(?:-|to) ?(?:fri|sat|sun)/i.test(
+        after,
+      ) ||
       !/\w/.test(before + after)
     )
   }

@@ -102,7 +102,8 @@ export class Arrangement {
   private askedForHours = false
 
   get expectation(): Expectation {
-    if (this.question === 'time' || (this.operatorSpokeLast && this.offers.some(({ time }: Slot) => time))) return 'asked'
+    if (this.question === 'time' || (this.operatorSpokeLast && this.offers.some(({ time }: Slot) => time)))
+      return 'asked'
     if (this.offers.length > 0 || this.question === 'day') return 'likely'
     return this.settledBy && this.question === null ? 'likely' : 'none'
   }

@@ -49,5 +49,7 @@ export function asksToConfirm(text: string): boolean {
 
 /** The times in the answer to this are opening hours, and no offer. */
 export function asksForHours(text: string): boolean {
-  return /\b(?:(?:time|when|late|early) (?:do|does|are|is) (?:\w+ ){1,2}(?:open|close)|(?:your|opening|business) hours)\b/i.test(text.slice(0, OPENING_LENGTH))
+  return /\b(?:(?:time|when|late|early) (?:do|does|are|is) (?:\w+ ){1,2}(?:open|close)|(?:your|opening|business) hours)\b/i.test(
+    text.slice(0, OPENING_LENGTH),
+  )
 }

@@ -9,7 +9,11 @@ const relay = await startMockRelay()
 afterAll(relay.close)
 const server = await serverForTests({ PUSH_RELAY_URL: relay.url, PUSH_IOS_TOPIC: 'test.example.leadcrm' })
 
-async function register(device: { put: (path: string, body: object) => Promise<{ status: number }> }, platform = 'ios', token: string = randomUUID()) {
+async function register(
+  device: { put: (path: string, body: object) => Promise<{ status: number }> },
+  platform = 'ios',
+  token: string = randomUUID(),
+) {
   expect((await device.put('/push-token', { token, platform })).status).toBe(204)
   return token
 }
@@ -21,7 +25,10 @@ test('pushes skip the actor and honour both switches', async () => {
   const { owner, member, third, chat } = await server.team()
   const ben = await server.signIn(third)
   await member.patch('/me', { push_new: false })
-  expect((await ben.patch('/me', { push_updated: false })).body.membership).toMatchObject({ push_new: true, push_updated: false })
+  expect((await ben.patch('/me', { push_updated: false })).body.membership).toMatchObject({
+    push_new: true,
+    push_updated: false,
+  })
   const heard = await Promise.all([owner, member, ben].map((device) => device.listen()))
 
   const { id } = await chat()
@@ -41,13 +48,19 @@ test("a lead's updates sound at most once in five minutes, and replace each othe
     server.clock.advance(minutes * MINUTE)
     await intake.patch(`/intake/leads/${id}`, { company: `After ${minutes}` })
   }
-  await expect.poll(() => relay.sentTo(token).map(({ sound }) => sound)).toEqual(['default', 'default', undefined, 'default'])
+  await expect
+    .poll(() => relay.sentTo(token).map(({ sound }) => sound))
+    .toEqual(['default', 'default', undefined, 'default'])
   expect(new Set(relay.sentTo(token).map(({ collapse_id }) => collapse_id)).size).toBe(2)
 })
 
 test("the relay gets each phone's push in gorush's format, with the socket's id and within 4,096 bytes", async () => {
   const { owner: iphone, chat } = await server.team()
-  const tokens = [await register(iphone), await register(await server.signIn(iphone), 'android'), await register(await server.signIn(iphone), 'local')]
+  const tokens = [
+    await register(iphone),
+    await register(await server.signIn(iphone), 'android'),
+    await register(await server.signIn(iphone), 'local'),
+  ]
   const heard = await iphone.listen()
   const { id } = await chat({ name: '😀'.repeat(5000), details: '😀'.repeat(20_000) })
   await expect.poll(() => heard.pushes).toHaveLength(1)
@@ -68,7 +81,8 @@ test('a push is sent again until the relay takes it, across a restart too', asyn
   const token = await register(owner)
   relay.next.push(
     (response) => response.writeHead(502).end(),
-    (response, [{ notif_id }]) => response.end(JSON.stringify({ logs: [{ notif_id, type: 'failed-push', error: 'timeout' }] })),
+    (response, [{ notif_id }]) =>
+      response.end(JSON.stringify({ logs: [{ notif_id, type: 'failed-push', error: 'timeout' }] })),
     () => 'never answers',
   )
   await chat()

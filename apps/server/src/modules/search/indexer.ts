@@ -37,7 +37,12 @@ async function indexBatch(change: AccountScope): Promise<boolean> {
 
 /** Indexes all that the account wrote before this call. */
 export async function catchUp({ scope, write }: AccountAccess): Promise<void> {
-  const newest = await scope.db.selectFrom('unindexed_texts').select('key').orderBy('key', 'desc').limit(1).executeTakeFirst()
+  const newest = await scope.db
+    .selectFrom('unindexed_texts')
+    .select('key')
+    .orderBy('key', 'desc')
+    .limit(1)
+    .executeTakeFirst()
   if (!newest) return
   // Bounded by that key, so a steady stream of new chats cannot keep a search waiting.
   const owed = scope.db.selectFrom('unindexed_texts').select('key').where('key', '<=', newest.key).limit(1)

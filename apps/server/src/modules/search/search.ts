@@ -25,7 +25,13 @@ interface Scan {
   upTo: number
 }
 
-async function scan(scope: AccountScope, kind: TextKind, wanted: Wanted, query: SearchQuery, from: number): Promise<Scan> {
+async function scan(
+  scope: AccountScope,
+  kind: TextKind,
+  wanted: Wanted,
+  query: SearchQuery,
+  from: number,
+): Promise<Scan> {
   const pause = createPause()
   const lookup = { accountSeq: await accountSeqOf(scope), kind, ...wanted, limit: LOOKUP_ROWS }
   const found: Found[] = []
@@ -37,7 +43,8 @@ async function scan(scope: AccountScope, kind: TextKind, wanted: Wanted, query: 
         const { seq, id, lead_id, lead_name, at } = row
         const snippet = snippetOf(row.text, wanted)
         if (snippet && found.length === query.limit) return { found, upTo: seq }
-        if (snippet) found.push({ seq, arrivedAt: row.arrived_at, hit: { lead_id, lead_name, kind, id, at, ...snippet } })
+        if (snippet)
+          found.push({ seq, arrivedAt: row.arrived_at, hit: { lead_id, lead_name, kind, id, at, ...snippet } })
         await pause()
       }
       await pause()

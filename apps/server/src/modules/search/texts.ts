@@ -12,7 +12,12 @@ export interface StoredText {
 }
 
 /** Those of the rows that still exist, highest `seq` first. */
-export async function loadTexts(scope: AccountScope, kind: TextKind, seqs: number[], websiteId?: string): Promise<StoredText[]> {
+export async function loadTexts(
+  scope: AccountScope,
+  kind: TextKind,
+  seqs: number[],
+  websiteId?: string,
+): Promise<StoredText[]> {
   if (seqs.length === 0) return []
   const rows =
     kind === 'message'
@@ -25,15 +30,19 @@ export async function loadTexts(scope: AccountScope, kind: TextKind, seqs: numbe
           .select(['seq', 'id', 'lead_id', 'body as text', 'created_at as at', 'created_at as arrived_at'])
           .where('seq', 'in', seqs)
           .where('deleted_at', 'is', null)
-  return scope.db
-    .selectFrom(rows.as('texts'))
-    .innerJoin('leads', 'leads.id', 'texts.lead_id')
-    .selectAll('texts')
-    .select('leads.name as lead_name')
-    // As an expression, so that SQLite starts from the few rows and not from all of the website's leads.
-    .$if(websiteId !== undefined, (query) => query.where((eb) => eb(eb('leads.website_id', '||', ''), '=', websiteId ?? '')))
-    .orderBy('texts.seq', 'desc')
-    .execute()
+  return (
+    scope.db
+      .selectFrom(rows.as('texts'))
+      .innerJoin('leads', 'leads.id', 'texts.lead_id')
+      .selectAll('texts')
+      .select('leads.name as lead_name')
+      // As an expression, so that SQLite starts from the few rows and not from all of the website's leads.
+      .$if(websiteId !== undefined, (query) =>
+        query.where((eb) => eb(eb('leads.website_id', '||', ''), '=', websiteId ?? '')),
+      )
+      .orderBy('texts.seq', 'desc')
+      .execute()
+  )
 }
 
 export async function accountSeqOf(scope: AccountScope): Promise<number> {

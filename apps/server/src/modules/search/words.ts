@@ -80,7 +80,8 @@ export function snippetOf(text: string, { terms }: Wanted): Pick<SearchHit, 'sni
   const shift = opening.length - from
   const matches: Range[] = []
   for (const { start, end } of ranges) {
-    if (end <= to && start + shift >= (matches.at(-1)?.end ?? 0)) matches.push({ start: start + shift, end: end + shift })
+    if (end <= to && start + shift >= (matches.at(-1)?.end ?? 0))
+      matches.push({ start: start + shift, end: end + shift })
   }
   return { snippet: opening + text.slice(from, to).replace(/\s/g, ' ') + closing, matches }
 }

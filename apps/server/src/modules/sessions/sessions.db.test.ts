@@ -66,7 +66,11 @@ test('access lasts 15 minutes, and the session 90 days from its last use', async
   expect((await owner.get('/me')).body.code).toBe('unauthorized')
 
   let token = owner.refreshToken
-  for (const [days, status] of [[89, 200], [89, 200], [91, 401]]) {
+  for (const [days, status] of [
+    [89, 200],
+    [89, 200],
+    [91, 401],
+  ]) {
     server.clock.advance(days * DAY)
     const reply = await refresh(token)
     expect(reply.status).toBe(status)
@@ -110,7 +114,8 @@ test("a browser's refresh token lives in a cookie that only our own pages can us
   expect((await signIn({ origin: 'https://elsewhere.example.test' })).status).toBe(403)
 
   const cookie = headers.get('set-cookie')!.split(';')[0]
-  const refreshFrom = (origin?: string) => anonymous.send('POST', '/auth/refresh', {}, { cookie, ...(origin && { origin }) })
+  const refreshFrom = (origin?: string) =>
+    anonymous.send('POST', '/auth/refresh', {}, { cookie, ...(origin && { origin }) })
   expect((await refreshFrom('https://elsewhere.example.test')).status).toBe(403)
   expect((await refreshFrom()).status).toBe(403)
   expect(Object.keys((await refreshFrom(server.url())).body)).toEqual(['access_token', 'expires_at'])
@@ -120,7 +125,8 @@ test("a password link works once, for 72 hours, and ends the login's sessions", 
   const { owner } = await server.team()
   const newToken = async () =>
     (await server.backend().writeSystem(owner.id, (change) => issuePasswordLink(change, owner.id))).split('#token=')[1]
-  const redeem = (token: string, password = 'a new pässword') => anonymous.post('/auth/set-password', { token, password })
+  const redeem = (token: string, password = 'a new pässword') =>
+    anonymous.post('/auth/set-password', { token, password })
 
   const token = await newToken()
   expect((await redeem(token, 'short')).body.fields).toEqual({ password: 'Use at least 8 characters' })
@@ -139,5 +145,6 @@ test('no password, token or key is stored as it is', async () => {
   const tables = ['users', 'accounts', 'sessions', 'access_tokens', 'refresh_tokens'] as const
   const stored = JSON.stringify(await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute())))
   expect(stored).toContain(owner.email)
-  for (const secret of [owner.password, owner.token, owner.refreshToken, intake_key]) expect(stored).not.toContain(secret)
+  for (const secret of [owner.password, owner.token, owner.refreshToken, intake_key])
+    expect(stored).not.toContain(secret)
 })
