@@ -86,10 +86,11 @@ test.describe(() => {
     await crm.open(account.owner, '/leads/new')
     await crm.field('Name').fill('Tom')
     await crm.field('Email').fill('tom@example.test')
-    await page.route('**/api/leads', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+    await page.route('**/api/leads', (route) => route.fetch().then(() => route.abort()))
     await crm.button('Save').click()
     await expect(crm.text('Not saved')).toBeVisible()
 
+    await page.unrouteAll({ behavior: 'wait' })
     await crm.field('Name').fill('Tom Becker')
     await crm.button('Save').click()
     await expect(page.getByRole('heading', { name: 'Tom Becker' })).toBeVisible()

@@ -41,6 +41,7 @@ test("check 12: a website's chip shows only its leads, together with status and 
 
 test('every place has a URL, and Back retraces the steps', async ({ crm, page, account }) => {
   const lead = await account.sendChat({ name: 'Dana Ruiz' })
+  const other = await account.addLead({ name: 'Tom Becker' })
   const heading = (name: string) => page.getByRole('heading', { name, exact: true })
   await crm.open(account.owner, '/')
   await expect(page).toHaveURL('/leads')
@@ -65,7 +66,14 @@ test('every place has a URL, and Back retraces the steps', async ({ crm, page, a
   await crm.backToList()
   await expect(crm.row('Dana Ruiz')).toBeVisible()
 
-  await page.goto(`/leads/${crypto.randomUUID()}`)
+  if (crm.wide) {
+    await crm.openLead('Tom Becker')
+    await page.goBack()
+    await expect(heading('Dana Ruiz')).toBeVisible()
+  }
+
+  await crm.openLead('Tom Becker')
+  await account.api(account.owner, 'DELETE', `/leads/${other.id}`)
   await expect(crm.text('This lead was deleted, or is not in your account.')).toBeVisible()
   await crm.button('Go to Leads').click()
   await expect(page).toHaveURL('/leads')

@@ -68,7 +68,7 @@ test('the list pages, and a reader who has scrolled down keeps their place', asy
   await expect(crm.rows.first()).toBeVisible()
 
   await expect(async () => {
-    await list.evaluate((element) => [element, ...element.children].forEach((part) => part.scrollTo(0, 1e6)))
+    await list.evaluate((element) => (element.scrollTop = element.scrollHeight))
     await expect(crm.row('Oldest')).toBeInViewport({ timeout: 500 })
   }).toPass()
   expect(await crm.rows.count()).toBeLessThan(40)

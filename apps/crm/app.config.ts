@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.leadcrm', supportsTablet: true },
   android: { package: 'app.leadcrm' },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  plugins: ['expo-router', 'expo-font', 'expo-secure-store', 'expo-notifications'],
+  plugins: [['expo-router', { sitemap: false }], 'expo-font', 'expo-secure-store', 'expo-notifications'],
   experiments: { reactCompiler: true, typedRoutes: true },
   extra: { backendUrl: process.env.BACKEND_URL },
 }

@@ -26,7 +26,7 @@
       * {
         scrollbar-width: thin;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#1d4ed8, #60a5fa);
         outline-offset: -2px;
         border-radius: 8px;

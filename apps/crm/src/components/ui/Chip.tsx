@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
-import { radius, space } from '@/theme/tokens'
+import { radius } from '@/theme/tokens'
 import { themedStyles } from '@/theme/use-theme'
 import { Tappable, type TappableProps } from './Tappable'
 import { Txt } from './Txt'
@@ -80,12 +80,12 @@ const useStyles = themedStyles((colors, wide) => ({
     maxWidth: 260,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: radius.full,
     backgroundColor: colors.fill,
   },
   selected: { backgroundColor: colors.text },
-  group: { flexDirection: 'row', columnGap: space.sm },
+  group: { flexDirection: 'row', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
   line: { flexGrow: 0, flexShrink: 0 },
 }))

@@ -59,7 +59,12 @@ const useStyles = themedStyles((colors) => ({
   rule: { borderBottomWidth: 1, borderColor: colors.hairline },
   grow: { flexGrow: 1 },
   strip: { flexGrow: 1, flexDirection: 'row' },
-  tab: { alignItems: 'center', paddingHorizontal: 6, borderTopLeftRadius: space.sm, borderTopRightRadius: space.sm },
+  tab: {
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderTopLeftRadius: space.sm,
+    borderTopRightRadius: space.sm,
+  },
   padded: { paddingHorizontal: 10 },
   underline: { minHeight: size.target, justifyContent: 'center', borderBottomWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: colors.text },

@@ -23,8 +23,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   style?: StyleProp<ViewStyle>
   /** The target, at least 44 points each way. Flex, margins and position go here. */
   frameStyle?: StyleProp<ViewStyle>
-  /** `tint` suits a clear background, `fade` a filled one, and `row` tints without shrinking. */
-  feedback?: 'tint' | 'fade' | 'row'
+  /** `tint` suits a clear background, `fade` a filled one, `row` tints without shrinking, and `none` is for a selected row. */
+  feedback?: 'tint' | 'fade' | 'row' | 'none'
   ref?: Ref<View>
 }
 
@@ -42,8 +42,8 @@ export function Tappable({
   const colors = useColors()
   const [hovered, setHovered] = useState(false)
   const [pressed, setPressed] = useState(false)
-  const press = useSpring(pressed && feedback !== 'row' ? 1 : 0)
-  const lit = (hovered || pressed) && !pressable.disabled
+  const press = useSpring(pressed && (feedback === 'tint' || feedback === 'fade') ? 1 : 0)
+  const lit = (hovered || pressed) && !pressable.disabled && feedback !== 'none'
   const litStyle = feedback === 'fade' ? styles.faded : { backgroundColor: pressed ? colors.hairline : colors.hover }
 
   // react-native-web lets Space press only a button.

@@ -63,6 +63,8 @@ const useStyles = themedStyles((colors, wide) => ({
     minHeight: wide ? 34 : size.target,
     paddingHorizontal: 12,
     color: colors.text,
+    // The box draws the focus ring.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, paddingVertical: 10, textAlignVertical: 'top' },

@@ -41,7 +41,7 @@ function Place({ destination }: { destination: Destination }): ReactNode {
   return (
     <Tappable
       {...linkTo(destination)}
-      feedback={current ? 'fade' : 'row'}
+      feedback={current ? 'none' : 'row'}
       style={[styles.place, current && styles.current]}
     >
       <Icon glyph={icon} size={17} tone={tone} />

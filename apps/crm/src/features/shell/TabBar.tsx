@@ -29,16 +29,7 @@ function Tab({ destination }: { destination: Destination }): ReactNode {
   const tone = current ? 'text' : 'secondary'
   return (
     <Tappable {...linkTo(destination)} feedback="fade" frameStyle={styles.frame} style={styles.tab}>
-      <View style={styles.iconRow}>
-        <Icon glyph={icon} size={22} tone={tone} />
-        {badge && (
-          <View style={[styles.badge, badge.urgent && styles.urgent]}>
-            <Txt variant="badge" tone="inverse" tabular numberOfLines={1} maxFontSizeMultiplier={1}>
-              {badge.count}
-            </Txt>
-          </View>
-        )}
-      </View>
+      <Icon glyph={icon} size={22} tone={tone} />
       <Txt
         variant="badge"
         tone={tone}
@@ -48,6 +39,13 @@ function Tab({ destination }: { destination: Destination }): ReactNode {
       >
         {label}
       </Txt>
+      {badge && (
+        <View style={[styles.badge, badge.urgent && styles.urgent]}>
+          <Txt variant="badge" tone="inverse" tabular numberOfLines={1} maxFontSizeMultiplier={1}>
+            {badge.count}
+          </Txt>
+        </View>
+      )}
     </Tappable>
   )
 }
@@ -56,10 +54,9 @@ const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.bar },
   frame: { flex: 1 },
   tab: { alignItems: 'center', gap: 3, paddingVertical: space.sm },
-  iconRow: { alignSelf: 'stretch', alignItems: 'center' },
   badge: {
     position: 'absolute',
-    top: -5,
+    top: 3,
     left: '50%',
     marginLeft: 2,
     minWidth: 19,

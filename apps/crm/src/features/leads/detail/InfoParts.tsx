@@ -62,7 +62,7 @@ export function InfoSection({ title, children }: { title: string; children: Reac
 
 const useStyles = themedStyles((colors, wide) => ({
   row: {
-    minHeight: wide ? 36 : size.target,
+    minHeight: wide ? 36 : size.target + space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -73,7 +73,7 @@ const useStyles = themedStyles((colors, wide) => ({
   value: { flex: 1, alignItems: 'flex-start' },
   padded: { paddingVertical: space.sm },
   wraps: { maxWidth: '100%' },
-  link: { maxWidth: '100%', marginVertical: wide ? -space.xs : 0 },
+  link: { maxWidth: '100%', paddingVertical: space.sm, marginVertical: wide ? -space.xs : 0 },
   underlined: { textDecorationLine: 'underline' },
   section: { gap: space.xs, paddingTop: 20 },
 }))

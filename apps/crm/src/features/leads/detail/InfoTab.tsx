@@ -34,6 +34,16 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
   const reachable = (channel: 'call' | 'email', value: string | null, flag: string): object =>
     contact.can(channel) ? { value, onPress: () => contact.start(channel) } : { value, flag: value ? flag : undefined }
 
+  const edit = (
+    <Button
+      variant="plain"
+      label="Edit"
+      disabled={!online}
+      onPress={() => router.navigate({ pathname: '/leads/[id]/edit', params: { id: lead.id } })}
+      frameStyle={styles.edit}
+    />
+  )
+
   return (
     <ScrollView
       tabIndex={0}
@@ -42,25 +52,24 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
         { paddingHorizontal: wide && !roomy ? space.lg : space.md, paddingBottom: insets.bottom + space.lg },
       ]}
     >
-      <View style={styles.top}>
-        <Txt role="heading" aria-level={2} weight="semibold">
-          Info
-        </Txt>
-        <Button
-          variant="plain"
-          label="Edit"
-          disabled={!online}
-          onPress={() => router.navigate({ pathname: '/leads/[id]/edit', params: { id: lead.id } })}
-          frameStyle={styles.edit}
-        />
-      </View>
+      {roomy && (
+        <View style={styles.top}>
+          <Txt role="heading" aria-level={2} weight="semibold">
+            Info
+          </Txt>
+          {edit}
+        </View>
+      )}
       {!online && (
-        <Txt variant="secondary" tone="secondary">
+        <Txt variant="secondary" tone="secondary" style={styles.note}>
           {"You can't edit while offline."}
         </Txt>
       )}
       <InfoRow label="Status">
-        <StatusPicker lead={lead} />
+        <View style={styles.top}>
+          <StatusPicker lead={lead} />
+          {!roomy && edit}
+        </View>
       </InfoRow>
       <InfoRow label="Website" value={website} />
       <InfoRow label="Email" {...reachable('email', lead.email, 'Not a valid email address')} />
@@ -91,6 +100,7 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
 
 const styles = StyleSheet.create({
   info: { maxWidth: size.reading, paddingTop: space.xs },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  note: { paddingVertical: space.sm },
+  top: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   edit: { marginRight: -space.sm },
 })

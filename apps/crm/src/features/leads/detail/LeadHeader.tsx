@@ -7,9 +7,11 @@ import { View } from 'react-native'
 import { BackButton } from '@/components/common/BackButton'
 import { Button } from '@/components/ui/Button'
 import { Txt } from '@/components/ui/Txt'
+import { useNow } from '@/lib/use-now'
 import { space } from '@/theme/tokens'
 import { themedStyles, useRoomy, useWide } from '@/theme/use-theme'
 import { useWebsiteLabels } from '../lead-queries'
+import { nextStep } from '../next-step'
 import { useContact } from '../use-contact'
 import { StatusPicker } from './StatusPicker'
 
@@ -25,6 +27,7 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactNode {
   const roomy = useRoomy()
   const website = useWebsiteLabels().get(lead.website_id)
   const contact = useContact(lead)
+  const step = nextStep(lead, useNow())
   const first = CHANNELS.find(({ channel }) => contact.can(channel))?.channel
 
   return (
@@ -35,9 +38,10 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactNode {
           <Txt role="heading" variant={wide ? 'title' : 'heading'} numberOfLines={1}>
             {lead.name}
           </Txt>
-          {!wide && (
+          {!roomy && (
             <Txt variant="caption" tone="secondary" numberOfLines={1}>
               {website}
+              {step && <Txt variant="caption" tone={step.tone}>{` · ${step.text}`}</Txt>}
             </Txt>
           )}
         </View>

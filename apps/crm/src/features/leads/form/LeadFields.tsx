@@ -17,13 +17,15 @@ interface LeadFieldsProps {
   websites: Website[]
   currency: string
   autoFocus: boolean
+  /** While saving, when anything more that was typed would be lost. */
+  readOnly: boolean
   /** Enter in a single-line field. */
   onEnter?: () => void
 }
 
-export function LeadFields({ control, websites, currency, autoFocus, onEnter }: LeadFieldsProps): ReactNode {
+export function LeadFields({ control, websites, currency, autoFocus, readOnly, onEnter }: LeadFieldsProps): ReactNode {
   // These are someone else's details, so the device should not offer its owner's.
-  const line = { control, autoComplete: 'off', autoCorrect: false, onSubmitEditing: onEnter } as const
+  const line = { control, readOnly, autoComplete: 'off', autoCorrect: false, onSubmitEditing: onEnter } as const
   return (
     <>
       <TypedField {...line} name="name" autoCapitalize="words" autoFocus={autoFocus} />
@@ -43,7 +45,7 @@ export function LeadFields({ control, websites, currency, autoFocus, onEnter }: 
         inputMode="decimal"
         leading={<Txt tone="secondary">{currencySign(currency)}</Txt>}
       />
-      <TypedField control={control} name="details" multiline />
+      <TypedField control={control} name="details" readOnly={readOnly} multiline />
     </>
   )
 }

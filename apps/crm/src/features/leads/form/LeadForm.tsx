@@ -99,6 +99,7 @@ function LeadFormBody({
         control={form.control}
         websites={websites}
         currency={currency}
+        readOnly={form.saving}
         autoFocus={!fresh.base && !form.restored}
         onEnter={Platform.OS === 'web' && canSave && !form.saving ? form.submit : undefined}
       />
@@ -112,7 +113,7 @@ function LeadFormBody({
         onCancel={() => setAsking(false)}
         onConfirm={() => {
           setAsking(false)
-          storage.clear()
+          form.discard()
           onCancelled()
         }}
       />

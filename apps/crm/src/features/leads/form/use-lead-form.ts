@@ -1,7 +1,8 @@
 import { changedFields, EDITABLE_FIELDS, type Lead } from '@leadcrm/contract/leads'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { type Control, useForm } from 'react-hook-form'
 import { ApiProblem, messageOf } from '@/api/problem'
+import { showToast } from '@/components/ui/Toast'
 import type { Draft } from '@/platform/drafts'
 import { showSavedLead } from '../lead-queries'
 import { checkValues, fieldsOf, type FormValues, typedChanges, valuesOf } from './form-values'
@@ -42,6 +43,7 @@ interface LeadForm {
   reapply: () => void
   dropSetAside: () => void
   startOver: () => void
+  discard: () => void
 }
 
 function isUnsaved({ start, setAside }: Basis, values: FormValues): boolean {
@@ -54,6 +56,14 @@ export function useLeadForm({ fresh, storage, currency, onSaved }: LeadFormOptio
   const [restored, setRestored] = useState(draft !== null)
   const [saving, setSaving] = useState(false)
   const [failure, setFailure] = useState<string | null>(null)
+  // Saved, discarded or left. A closing screen still gets blur events and late replies, which must change nothing.
+  const closed = useRef(false)
+  useEffect(() => {
+    closed.current = false
+    return () => {
+      closed.current = true
+    }
+  }, [])
 
   const { control, getValues, handleSubmit, reset, setError, subscribe } = useForm<FormValues>({
     defaultValues: draft?.values ?? fresh.start,
@@ -68,8 +78,11 @@ export function useLeadForm({ fresh, storage, currency, onSaved }: LeadFormOptio
   })
 
   useEffect(() => {
-    const keep = (values: FormValues): void =>
-      isUnsaved(basis, values) ? saveDraft({ ...basis, values }) : clearDraft()
+    const keep = (values: FormValues): void => {
+      if (closed.current) return
+      if (isUnsaved(basis, values)) saveDraft({ ...basis, values })
+      else clearDraft()
+    }
     keep(getValues())
     return subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) })
   }, [basis, getValues, subscribe, saveDraft, clearDraft])
@@ -80,25 +93,31 @@ export function useLeadForm({ fresh, storage, currency, onSaved }: LeadFormOptio
     setRestored(false)
   }
 
-  const showConflict = (present: Lead, values: FormValues): void => {
-    const start = valuesOf(present)
-    const mine = { ...basis.setAside, ...typedChanges(basis.start, values) }
-    restart({ id: present.id, base: present, start, setAside: typedChanges(start, { ...start, ...mine }) }, start)
+  const discard = (): void => {
+    closed.current = true
+    clearDraft()
   }
 
   const finish = (saved: Lead): void => {
-    clearDraft()
-    onSaved(saved)
+    const onScreen = !closed.current
+    discard()
+    showSavedLead(saved)
+    if (onScreen) onSaved(saved)
+  }
+
+  const meetConflict = (present: Lead, values: FormValues): void => {
+    const start = valuesOf(present)
+    const mine = { ...start, ...typedChanges(basis.start, values) }
+    // A save whose reply was lost conflicts with itself when it is tried again.
+    if (Object.keys(changedFields(present, fieldsOf(mine, currency))).length === 0) return finish(present)
+    showSavedLead(present)
+    restart({ id: present.id, base: present, start, setAside: typedChanges(start, mine) }, start)
   }
 
   const refuse = (error: unknown, values: FormValues): void => {
+    if (closed.current) return showToast(`Lead not saved. ${messageOf(error)}`)
     const problem = error instanceof ApiProblem ? error : null
-    if (problem?.lead) {
-      showSavedLead(problem.lead)
-      // A save whose reply was lost conflicts with itself when it is tried again.
-      const alreadySaved = Object.keys(changedFields(problem.lead, fieldsOf(values, currency))).length === 0
-      return alreadySaved ? finish(problem.lead) : showConflict(problem.lead, values)
-    }
+    if (problem?.lead) return meetConflict(problem.lead, values)
     const blamed = EDITABLE_FIELDS.filter((field) => problem?.fields?.[field])
     for (const field of blamed) setError(field, { message: problem?.fields?.[field] }, { shouldFocus: true })
     if (blamed.length === 0) setFailure(messageOf(error))
@@ -108,13 +127,8 @@ export function useLeadForm({ fresh, storage, currency, onSaved }: LeadFormOptio
     const fields = fieldsOf(values, currency)
     setFailure(null)
     setSaving(true)
-    await (basis.base ? saveEdit(basis.base, fields) : saveNew(basis.id, fields)).then(
-      (saved) => {
-        showSavedLead(saved)
-        finish(saved)
-      },
-      (error: unknown) => refuse(error, values),
-    )
+    const request = basis.base ? saveEdit(basis.base, fields) : saveNew(basis.id, fields)
+    await request.then(finish, (error: unknown) => refuse(error, values))
     setSaving(false)
   }
 
@@ -129,5 +143,6 @@ export function useLeadForm({ fresh, storage, currency, onSaved }: LeadFormOptio
     reapply: () => restart({ ...basis, setAside: null }, { ...getValues(), ...basis.setAside }),
     dropSetAside: () => setBasis({ ...basis, setAside: null }),
     startOver: () => restart(fresh, fresh.start),
+    discard,
   }
 }

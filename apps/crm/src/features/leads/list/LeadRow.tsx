@@ -42,7 +42,7 @@ export function LeadRow({ lead, website, now, open, pointed, onBlur }: LeadRowPr
       testID="lead-row"
       href={leadHref(lead.id)}
       aria-current={open || undefined}
-      feedback={open ? 'fade' : 'row'}
+      feedback={open ? 'none' : 'row'}
       onBlur={() => onBlur(lead.id)}
       style={[styles.row, open && styles.open]}
     >

@@ -50,7 +50,6 @@ export function ListFilters({ hotkeys }: { hotkeys: boolean }): ReactNode {
         tabs={STATUS_TABS}
         value={status}
         onChange={(chosen) => useListChoices.setState({ status: chosen })}
-        style={styles.tabs}
       />
     </View>
   )
@@ -58,5 +57,4 @@ export function ListFilters({ hotkeys }: { hotkeys: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.md, paddingBottom: space.xs },
-  tabs: { paddingHorizontal: 2 },
 })
