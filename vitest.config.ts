@@ -14,6 +14,7 @@ const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { tim
 export default defineConfig({
   test: {
     projects: [
+      { test: { name: 'app', include: ['apps/crm/src/**/*.test.ts'] } },
       { test: { ...shared, name: 'sqlite', include: ['apps/server/**/*.test.ts', 'packages/*/src/**/*.test.ts'] } },
       ...(hasPostgres
         ? [
