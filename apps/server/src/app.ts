@@ -60,6 +60,7 @@ function startJobs(backend: Backend): Job[] {
 export interface ServerOptions extends BackendOptions {
   /** The built web CRM. */
   webFolder?: string
+  beforeListening?(backend: Backend): Promise<void>
 }
 
 export interface RunningServer {
@@ -80,6 +81,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     (request.url?.startsWith(`${API_PREFIX}/`) ? api : web)(request, response),
   )
   try {
+    await options.beforeListening?.(backend)
     backend.settings.port = await listen(server, settings)
   } catch (error) {
     await backend.store.close()

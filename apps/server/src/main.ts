@@ -1,16 +1,20 @@
 import { fileURLToPath } from 'node:url'
 import { Command } from 'commander'
 import { version } from '../../../package.json'
-import { type RunningServer, startServer } from './app'
+import { type RunningServer, type ServerOptions, startServer } from './app'
 import { describeFailure, stopOnSignal } from './cli/command'
 import { readSettings, type Settings } from './core/settings'
 import { addAccountCommands } from './modules/accounts/commands'
+import { addDemoCommand } from './modules/demo/commands'
+import { randomChat } from './modules/demo/visitors'
 import { addSendChatCommand } from './modules/intake/commands'
 
 const webFolder = fileURLToPath(new URL('web', import.meta.url))
 
-function serve(settings: Settings): Promise<RunningServer> {
-  return startServer(settings, { webFolder })
+async function serve(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const server = await startServer(settings, { ...options, webFolder })
+  stopOnSignal(server.stop)
+  return server
 }
 
 const program = new Command('leadcrm')
@@ -22,11 +26,11 @@ program
   .description('run the API, Socket.IO and the web CRM on one port')
   .action(async () => {
     const server = await serve(readSettings(process.env))
-    stopOnSignal(server.stop)
     console.log(`Lead CRM is listening on ${server.url}`)
   })
+addDemoCommand(program, serve)
 addAccountCommands(program)
-addSendChatCommand(program, () => ({}))
+addSendChatCommand(program, () => randomChat(Date.now()).lead)
 
 program.parseAsync().catch((error: unknown) => {
   console.error(`leadcrm: ${describeFailure(error)}`)
