@@ -69,7 +69,7 @@ const useStyles = themedStyles((colors, wide) => ({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  primary: { backgroundColor: colors.text },
+  primary: { minWidth: 72, backgroundColor: colors.text },
   secondary: { backgroundColor: colors.fill },
   danger: { backgroundColor: colors.danger },
   plain: { minHeight: 34, paddingHorizontal: space.sm },

@@ -12,7 +12,7 @@ export function LeadsHomeScreen(): ReactNode {
   if (!useWide()) return <LeadListScreen behind={!focused} />
   return (
     <Page>
-      <EmptyState icon={MessagesSquare} message="Choose a lead to read the chat and follow up." />
+      <EmptyState icon={MessagesSquare} message="Choose a lead to follow up." />
     </Page>
   )
 }

@@ -50,6 +50,7 @@ export function ListFilters({ hotkeys }: { hotkeys: boolean }): ReactNode {
         tabs={STATUS_TABS}
         value={status}
         onChange={(chosen) => useListChoices.setState({ status: chosen })}
+        style={styles.tabs}
       />
     </View>
   )
@@ -57,4 +58,5 @@ export function ListFilters({ hotkeys }: { hotkeys: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  tabs: { paddingRight: space.xs },
 })
