@@ -2,7 +2,7 @@ import { createServer } from 'node:http'
 import { type Backend, type BackendOptions, openBackend } from './core/backend'
 import { type Job, repeat } from './core/jobs'
 import { localUrl, type Settings } from './core/settings'
-import { HOUR } from './core/time'
+import { HOUR, MINUTE } from './core/time'
 import { API_PREFIX, apiHandler } from './http/api'
 import { healthRoute } from './http/health'
 import { drain, listen } from './http/listen'
@@ -12,7 +12,11 @@ import { webHandler } from './http/web'
 import { accountRoutes } from './modules/accounts/routes'
 import { eraseDeleted } from './modules/activity/deleted'
 import { activityRoutes } from './modules/activity/routes'
+import { adminRoutes } from './modules/admin/routes'
 import { eventRoutes } from './modules/events/routes'
+import { exportRoutes } from './modules/export/routes'
+import { eraseLooseFiles } from './modules/files/loose-files'
+import { fileRoutes } from './modules/files/routes'
 import { intakeRoutes } from './modules/intake/routes'
 import { leadRoutes } from './modules/leads/routes'
 import { mentionRoutes } from './modules/mentions/routes'
@@ -20,6 +24,7 @@ import { noteRoutes } from './modules/notes/routes'
 import { eraseOldPushes } from './modules/pushes/devices'
 import { startRelay } from './modules/pushes/relay'
 import { pushRoutes } from './modules/pushes/routes'
+import { reportRoutes } from './modules/reports/routes'
 import { startIndexing } from './modules/search/indexer'
 import { searchRoutes } from './modules/search/routes'
 import { createGuards } from './modules/sessions/guards'
@@ -45,6 +50,10 @@ export function allRoutes(backend: Backend): Route[] {
     ...taskRoutes,
     ...activityRoutes,
     ...pushRoutes(backend),
+    ...fileRoutes(backend),
+    ...reportRoutes(backend),
+    ...exportRoutes(backend),
+    ...adminRoutes,
   ])
 }
 
@@ -52,6 +61,7 @@ function startJobs(backend: Backend): Job[] {
   const tidying = repeat(backend.log, 'Tidying', HOUR, async () => {
     await eraseExpiredSessions(backend)
     await eraseDeleted(backend)
+    if (await eraseLooseFiles(backend)) tidying.wake()
     if (await eraseOldPushes(backend)) tidying.wake()
   })
   return [tidying, startIndexing(backend), ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : [])]
@@ -77,7 +87,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const web = webHandler(options.webFolder)
 
   // Idle connections outlast a reverse proxy's usual minute, so it never reuses one that is being closed.
-  const server = createServer({ keepAliveTimeout: 65_000 }, (request, response) =>
+  // A large file over a weak mobile signal needs more than Node's five minutes.
+  const server = createServer({ keepAliveTimeout: 65_000, requestTimeout: 15 * MINUTE }, (request, response) =>
     (request.url?.startsWith(`${API_PREFIX}/`) ? api : web)(request, response),
   )
   try {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { CONTACT_MESSAGES, isEmail } from './contact'
-import { requiredText, storedId, storedInstant, timeZoneField, trimmedText } from './fields'
+import { idField, requiredText, storedId, storedInstant, timeZoneField, trimmedText } from './fields'
 import { LIMITS } from './limits'
 
 export const role = z.enum(['owner', 'member'])
@@ -39,7 +39,14 @@ export type Me = z.infer<typeof me>
 export const mePatch = z.object({ push_new: z.boolean().optional(), push_updated: z.boolean().optional() })
 export type MePatch = z.infer<typeof mePatch>
 
-export const member = z.object({ user_id: storedId, name: z.string(), email: z.string(), role })
+export const member = z.object({
+  user_id: storedId,
+  name: z.string(),
+  email: z.string(),
+  role,
+  /** Has not set a password yet. */
+  invited: z.boolean(),
+})
 export type Member = z.infer<typeof member>
 
 export const website = z.object({
@@ -74,6 +81,7 @@ export const newAccount = z.object({
 export type NewAccount = z.infer<typeof newAccount>
 
 export const newWebsite = z.object({
+  id: idField.optional(),
   // People paste the address from their browser.
   domain: requiredText('Domain', 2000)
     .toLowerCase()
@@ -85,6 +93,18 @@ export const newWebsite = z.object({
   label: trimmedText('Label', LIMITS.nameLength).optional(),
 })
 export type NewWebsite = z.infer<typeof newWebsite>
+
+export const websitePatch = z.object({
+  label: requiredText('Label', LIMITS.nameLength).optional(),
+  active: z.boolean('Use true or false').optional(),
+})
+export type WebsitePatch = z.infer<typeof websitePatch>
+
+export const accountPatch = z.object({ name: nameField.optional(), timezone: timeZoneField.optional() })
+export type AccountPatch = z.infer<typeof accountPatch>
+
+export const invite = z.object({ user_id: storedId, invite_url: z.string() })
+export type Invite = z.infer<typeof invite>
 
 export const newMember = z.object({ email: loginEmailField, name: nameField, role: role.default('member') })
 export type NewMember = z.infer<typeof newMember>

@@ -88,6 +88,24 @@ export interface AccountTables {
     }
   /** Messages and notes whose words the search index has yet to take in. Triggers fill it. */
   unindexed_texts: Owned & { key: number }
+  /** For one website and day (counted from 1970, in the account's zone): leads created, and leads still in a status set then. */
+  lead_tallies: Owned & { day: number; website_id: string } & Record<'chat' | 'manual' | LeadStatus, number>
+  attachments: Owned &
+    Sequenced & {
+      id: string
+      lead_id: string
+      /** Its name on disk, and the secret that signs its links. */
+      file_key: string
+      file_name: string
+      mime: string
+      size_bytes: number
+      has_thumbnail: boolean
+      uploaded_by: string
+      uploader_name: string
+      created_at: Instant
+    }
+  /** Files that may be on disk with no attachment: still arriving, or deleted. */
+  loose_files: Owned & { file_key: string; erase_at: Instant }
   read_marks: Owned & { lead_id: string; user_id: string; read_at: Instant }
   notes: Owned &
     Sequenced & {

@@ -1,24 +1,37 @@
 import { randomUUID } from 'node:crypto'
 import type { Member, Role } from '@leadcrm/contract/accounts'
+import { MESSAGES } from '@leadcrm/contract/errors'
 import type { Page, PageRequest } from '@leadcrm/contract/paging'
 import type { AccountScope } from '@leadcrm/db'
 import type { Change, SystemChange } from '../../core/backend'
 import { beyond, fromCursor, toPage } from '../../core/cursors'
 import { rooms, syncNotice } from '../../core/emissions'
-import { invalid } from '../../core/problem'
+import { invalid, Problem } from '../../core/problem'
 import { getAccount } from './accounts'
 
-export async function listMembers({ db }: AccountScope, { cursor, limit }: PageRequest): Promise<Page<Member>> {
-  const rows = await db
+export function selectMembers({ db }: AccountScope) {
+  return db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.user_id')
     .select(['user_id', 'users.name', 'users.email', 'role', 'memberships.created_at', 'seq'])
+    .select((eb) => eb('users.password_hash', 'is', null).as('invited'))
+}
+
+/** For a write that follows its request's start by long enough for the caller to have been removed. */
+export async function requireMembership(change: Change, userId: string): Promise<void> {
+  const member = await selectMembers(change).where('user_id', '=', userId).executeTakeFirst()
+  if (!member) throw new Problem('no_membership', MESSAGES.noMembership)
+}
+
+export async function listMembers(scope: AccountScope, { cursor, limit }: PageRequest): Promise<Page<Member>> {
+  const rows = await selectMembers(scope)
     .where(beyond('memberships.created_at', 'seq', '>', fromCursor(cursor)))
     .orderBy('memberships.created_at')
     .orderBy('seq')
     .limit(limit + 1)
     .execute()
-  return toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+  const members = rows.map((row) => ({ ...row, invited: Boolean(row.invited) }))
+  return toPage(members, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
 }
 
 export interface NewLogin {

@@ -1,10 +1,12 @@
 import type { Change } from '../../core/backend'
 import { rooms, syncNotice } from '../../core/emissions'
+import { recountLeads } from '../reports/tallies'
 import { getAccount } from './accounts'
 
 /** Every change of an account's zone comes through here. */
-async function setTimeZone(change: Change, timezone: string): Promise<void> {
+export async function setTimeZone(change: Change, timezone: string): Promise<void> {
   await change.db.updateTable('accounts').set({ timezone }).execute()
+  await recountLeads(change)
   change.emit(syncNotice(rooms.account(change.accountId), 'account'))
 }
 

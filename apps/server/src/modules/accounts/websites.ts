@@ -5,10 +5,12 @@ import { type AccountScope, prepare } from '@leadcrm/db'
 import type { Change } from '../../core/backend'
 import { beyond, fromCursor, toPage } from '../../core/cursors'
 import { rooms, syncNotice } from '../../core/emissions'
-import { invalid } from '../../core/problem'
+import { idTaken, invalid } from '../../core/problem'
 import { getAccount } from './accounts'
 
-const findWebsite = prepare((db, { id }: { id: string }) => db.selectFrom('websites').selectAll().where('id', '=', id))
+export const findWebsite = prepare((db, { id }: { id: string }) =>
+  db.selectFrom('websites').selectAll().where('id', '=', id),
+)
 
 /** For an id from a request's body or query, where another account's website is a 422. */
 export async function requireWebsite(scope: AccountScope, id: string): Promise<Website> {
@@ -29,15 +31,18 @@ export async function listWebsites({ db }: AccountScope, { cursor, limit }: Page
   return toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
 }
 
-export async function addWebsite(change: Change, { domain, label }: NewWebsite): Promise<Website> {
+export async function addWebsite(change: Change, { id = randomUUID(), domain, label }: NewWebsite): Promise<Website> {
   await getAccount(change)
   const added = await change.db
     .insertInto('websites')
-    .values({ id: randomUUID(), domain, label: label || domain, active: true, created_at: change.now })
+    .values({ id, domain, label: label || domain, active: true, created_at: change.now })
     .onConflict((same) => same.doNothing())
     .returning(['id', 'account_id', 'domain', 'label', 'active'])
     .executeTakeFirst()
-  if (!added) throw invalid({ domain: 'This website is already linked' })
+  if (!added) {
+    const linked = await change.db.selectFrom('websites').select('id').where('domain', '=', domain).executeTakeFirst()
+    throw linked ? invalid({ domain: 'This website is already linked' }) : idTaken()
+  }
   change.emit(syncNotice(rooms.account(change.accountId), 'websites'))
   return added
 }

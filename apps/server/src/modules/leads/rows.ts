@@ -3,6 +3,8 @@ import { type AccountScope, type AccountTables, prepare } from '@leadcrm/db'
 import type { Selectable } from 'kysely'
 import type { Change } from '../../core/backend'
 import { idTaken, notFound } from '../../core/problem'
+import { discardAttachments } from '../files/loose-files'
+import { tallyLead } from '../reports/tallies'
 import { lookupColumns } from './lookup'
 
 export type LeadRow = Omit<Selectable<AccountTables['leads']>, 'seq'>
@@ -42,6 +44,7 @@ export async function insertLead(change: Change, fields: NewLeadRow): Promise<Le
     update_sounded_at: null,
   }
   if ((await insertUnlessTaken(change, row)).length === 0) throw idTaken()
+  await tallyLead(change, null, row)
   return { ...row, account_id: change.accountId }
 }
 
@@ -53,10 +56,14 @@ export async function applyChanges(change: Change, lead: LeadRow, changes: LeadC
     version: lead.version + 1,
   }
   await change.db.updateTable('leads').set(columns).where('id', '=', lead.id).execute()
-  return { ...lead, ...columns }
+  const changed = { ...lead, ...columns }
+  await tallyLead(change, lead, changed)
+  return changed
 }
 
-/** Its messages, notes, tasks, events and read marks go with it. */
+/** Its messages, notes, tasks, files, events and read marks go with it. */
 export async function eraseLead(change: Change, lead: LeadRow): Promise<void> {
+  await tallyLead(change, lead, null)
+  await discardAttachments(change, 'lead_id', lead.id)
   await change.db.deleteFrom('leads').where('id', '=', lead.id).execute()
 }
