@@ -27,6 +27,8 @@ import { pushRoutes } from './modules/pushes/routes'
 import { reportRoutes } from './modules/reports/routes'
 import { startIndexing } from './modules/search/indexer'
 import { searchRoutes } from './modules/search/routes'
+import { startRinging } from './modules/reminders/ringing'
+import { reminderRoutes } from './modules/reminders/routes'
 import { createGuards } from './modules/sessions/guards'
 import { sessionRoutes } from './modules/sessions/routes'
 import { eraseExpiredSessions } from './modules/sessions/tokens'
@@ -54,6 +56,7 @@ export function allRoutes(backend: Backend): Route[] {
     ...reportRoutes(backend),
     ...exportRoutes(backend),
     ...adminRoutes,
+    ...reminderRoutes(backend),
   ])
 }
 
@@ -64,7 +67,12 @@ function startJobs(backend: Backend): Job[] {
     if (await eraseLooseFiles(backend)) tidying.wake()
     if (await eraseOldPushes(backend)) tidying.wake()
   })
-  return [tidying, startIndexing(backend), ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : [])]
+  return [
+    tidying,
+    startRinging(backend),
+    startIndexing(backend),
+    ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : []),
+  ]
 }
 
 export interface ServerOptions extends BackendOptions {

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { leadEventType } from './events'
 import { requiredText, storedId, storedInstant } from './fields'
+import { localNotificationId } from './tasks'
 
 export const pushType = z.enum([...leadEventType.options, 'task_assigned', 'reminder'])
 export type PushType = z.infer<typeof pushType>
@@ -36,6 +37,7 @@ export function channelOf({ type, silent }: Pick<Push, 'type' | 'silent'>): stri
 }
 
 /** Notifications with the same key replace each other. */
-export function replacementKey({ type, lead_id, push_id }: Pick<Push, 'type' | 'lead_id' | 'push_id'>): string {
+export function replacementKey({ type, lead_id, push_id, task_id }: Push): string {
+  if (type === 'reminder' && task_id) return localNotificationId(task_id)
   return isLeadUpdate(type) ? `lead-${lead_id}` : push_id
 }

@@ -133,6 +133,8 @@ export interface AccountTables {
       remind_at: Instant | null
       /** The ring that the server has yet to send; null once sent, or when there is none. */
       ring_owed_at: Instant | null
+      /** The server has rung it, and its assignee has not reacted. */
+      unanswered: Generated<boolean>
       done: Generated<boolean>
       done_at: Instant | null
       done_by: string | null
@@ -160,6 +162,8 @@ export interface AccountTables {
       silent: boolean
       created_at: Instant
     }
+  /** What each phone says that it will ring by itself. */
+  armed_reminders: Owned & { session_id: string; task_id: string; remind_at: Instant }
   relay_posts: Owned & { push_seq: number; session_id: string; attempts: number; due_at: Instant }
 }
 
@@ -174,6 +178,8 @@ export interface SharedTables {
     push_token: string | null
     push_platform: PushPlatform | null
     push_token_at: Instant | null
+    /** It has reported its armed reminders, so it is a phone. */
+    arms_reminders: Generated<boolean>
   }
   access_tokens: { hash: string; session_id: string; expires_at: Instant }
   refresh_tokens: { hash: string; session_id: string; parent_hash: string | null }

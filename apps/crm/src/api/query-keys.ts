@@ -27,6 +27,8 @@ export const keys = {
 
   search: ['search'],
   reminders: ['reminders'],
+  reminderLists: ['reminders', 'list'],
+  agenda: ['reminders', 'agenda'],
   reports: ['reports'],
   inbox: ['inbox'],
 } as const

@@ -36,6 +36,8 @@ export function changedBySync({ kind, lead_id }: SyncNotice): KeyTest[] {
       return [leadSummaries, (key) => key.length === 2 && partialMatchKey(key, keys.lead(lead_id ?? ''))]
     case 'tasks':
       return [under(keys.leadLists, keys.reminders), ...(lead_id === null ? [everything] : lead)]
+    case 'reminders':
+      return [under(keys.agenda)]
     case 'notes':
       return [under(keys.leadLists, keys.search), ...lead]
     case 'files':

@@ -1,4 +1,5 @@
 import { channelOf, type Push, replacementKey } from '@leadcrm/contract/pushes'
+import { REMINDER_CATEGORY } from '@leadcrm/contract/reminders'
 import { z } from 'zod'
 import type { Settings } from '../../core/settings'
 import { SECOND } from '../../core/time'
@@ -68,6 +69,6 @@ function toNotification({ id, token, platform, push }: Delivery, settings: Setti
     topic: settings.pushIosTopic,
     collapse_id: replacementKey(push),
     sound: silent ? undefined : 'default',
-    category: push.type === 'reminder' ? 'reminder' : undefined,
+    category: push.type === 'reminder' ? REMINDER_CATEGORY : undefined,
   }
 }

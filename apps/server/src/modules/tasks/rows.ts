@@ -7,7 +7,8 @@ import { idTaken } from '../../core/problem'
 export type TaskRow = Selectable<AccountTables['tasks']>
 
 /** What callers decide. `writeTask` works out the rest. */
-export type TaskState = Omit<TaskRow, 'seq' | 'account_id' | 'remind_at' | 'ring_owed_at'>
+export type TaskState = Omit<TaskRow, 'seq' | 'account_id' | 'remind_at' | keyof RingState>
+type RingState = Pick<TaskRow, 'ring_owed_at' | 'unanswered'>
 
 // A reopened task's row still says who had done it, for Undo.
 const NOT_DONE = { done_at: null, done_by: null, done_by_name: null }
@@ -25,18 +26,18 @@ export function isOpen({ done, deleted_at }: Pick<TaskRow, 'done' | 'deleted_at'
   return !done && deleted_at === null
 }
 
-function ringOwed(before: TaskRow | null, after: TaskState, now: string): string | null {
+function ringState(before: TaskRow | null, after: TaskState, now: string): RingState {
   const ring = remindAt(after)
-  if (!isOpen(after) || ring === null) return null
+  if (!isOpen(after) || ring === null) return { ring_owed_at: null, unanswered: false }
   const sameRing = before && isOpen(before) && before.remind_at === ring && before.assignee_id === after.assignee_id
-  if (sameRing) return before.ring_owed_at
-  return ring > now ? ring : null
+  if (sameRing) return { ring_owed_at: before.ring_owed_at, unanswered: before.unanswered }
+  return { ring_owed_at: ring > now ? ring : null, unanswered: false }
 }
 
 /** Every write to a task goes through here, so that its ring always follows it. `before` is null for a new one. */
 export async function writeTask(change: Change, before: TaskRow | null, state: TaskState): Promise<TaskRow> {
   const { seq: _seq, account_id: _account, ...decided } = state as TaskRow
-  const columns = { ...decided, remind_at: remindAt(state), ring_owed_at: ringOwed(before, state, change.now) }
+  const columns = { ...decided, remind_at: remindAt(state), ...ringState(before, state, change.now) }
   const write = before
     ? change.db.updateTable('tasks').set(columns).where('seq', '=', before.seq).returningAll()
     : change.db

@@ -34,6 +34,7 @@ export function followUpTables({ seq, instant }: Ddl): string[] {
       snoozed_until ${instant},
       remind_at ${instant},
       ring_owed_at ${instant},
+      unanswered boolean not null default false,
       done boolean not null default false,
       done_at ${instant},
       done_by text,

@@ -6,6 +6,7 @@ import { followUpTables } from './follow-up'
 import { leadTables } from './leads'
 import { loginTables } from './logins'
 import { reportTables } from './reports'
+import { reminderTables } from './reminders'
 import { wordIndexTables } from './word-index'
 
 export function firstRelease(ddl: Ddl): string[] {
@@ -18,5 +19,6 @@ export function firstRelease(ddl: Ddl): string[] {
     followUpTables,
     wordIndexTables,
     deliveryTables,
+    reminderTables,
   ].flatMap((tables) => tables(ddl))
 }

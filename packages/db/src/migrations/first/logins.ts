@@ -16,7 +16,8 @@ export function loginTables({ instant, clustered }: Ddl): string[] {
       expires_at ${instant} not null,
       push_token text unique,
       push_platform text,
-      push_token_at ${instant}
+      push_token_at ${instant},
+      arms_reminders boolean not null default false
     )`,
     'create index sessions_by_user on sessions (user_id)',
     `create table access_tokens (
