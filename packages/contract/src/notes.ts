@@ -21,6 +21,10 @@ export const note = z.object({
   author_id: storedId,
   author_name: z.string(),
   body: z.string(),
+  /** The phones, emails and web links in `body`, in order. Offsets are in UTF-16 units. */
+  links: z.array(
+    z.object({ kind: z.enum(['phone', 'email', 'link']), value: z.string(), start: z.number(), end: z.number() }),
+  ),
   /** Set on a contact record. */
   outcome: contactOutcome.nullable(),
   ...quoteFields,

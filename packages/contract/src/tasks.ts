@@ -27,15 +27,19 @@ export const task = z.object({
 export type Task = z.infer<typeof task>
 
 /** Elapsed minutes before the due time. 0 rings at the due time; null is no reminder. */
-export const REMIND_OFFSETS = [0, 15, 60, 1440] as const
-export type RemindOffset = (typeof REMIND_OFFSETS)[number]
+const REMIND_OFFSETS = [0, 15, 60, 1440]
+const OFFSET_MESSAGE = 'Remind 0, 15, 60 or 1440 minutes before'
 
 export const taskTitleField = requiredText('Title', LIMITS.taskTitleLength)
 
 const editableFields = z.object({
   title: taskTitleField,
   due_at: instantField,
-  remind_offset_min: z.literal(REMIND_OFFSETS, 'Remind 0, 15, 60 or 1440 minutes before').nullish(),
+  remind_offset_min: z
+    .number(OFFSET_MESSAGE)
+    .refine((minutes: number) => REMIND_OFFSETS.includes(minutes), OFFSET_MESSAGE)
+    .meta({ description: OFFSET_MESSAGE })
+    .nullish(),
   assignee_id: idField.optional(),
 })
 

@@ -114,6 +114,8 @@ export interface AccountTables {
       author_id: string
       author_name: string
       body: string
+      /** JSON: the tappable parts of `body`. */
+      links: Generated<string>
       outcome: ContactOutcome | null
       message_id: string | null
       quote: string | null

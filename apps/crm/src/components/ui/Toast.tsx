@@ -16,7 +16,7 @@ interface ToastAction {
 interface ShownToast {
   id: number
   message: string
-  action?: ToastAction
+  actions: ToastAction[]
 }
 
 const READING_MS = 4000
@@ -28,8 +28,8 @@ const useToast = create<{ toast: ShownToast | null }>(() => ({ toast: null }))
 let lastId = 0
 
 /** Says one thing briefly, in place of any toast still showing: `showToast('Note deleted', { label: 'Undo', onPress })`. */
-export function showToast(message: string, action?: ToastAction): void {
-  useToast.setState({ toast: { id: ++lastId, message, action } })
+export function showToast(message: string, ...actions: ToastAction[]): void {
+  useToast.setState({ toast: { id: ++lastId, message, actions } })
   AccessibilityInfo.announceForAccessibility(message)
 }
 
@@ -50,23 +50,25 @@ export function ToastHost(): ReactNode {
   )
 }
 
-function ToastCard({ message, action }: ShownToast): ReactNode {
+function ToastCard({ message, actions }: ShownToast): ReactNode {
   const styles = useStyles()
   const shown = useSpring(1, 0)
+  const acts = actions.length > 0
   useEffect(() => {
-    const timer = setTimeout(hideToast, action ? ACTING_MS : READING_MS)
+    const timer = setTimeout(hideToast, acts ? ACTING_MS : READING_MS)
     return () => clearTimeout(timer)
-  }, [action])
+  }, [acts])
 
   return (
     <Animated.View
-      style={[styles.card, !action && styles.untouchable, { transform: [{ translateY: between(shown, 16, 0) }] }]}
+      style={[styles.card, !acts && styles.untouchable, { transform: [{ translateY: between(shown, 16, 0) }] }]}
     >
       <Txt tone="inverse" style={styles.message}>
         {message}
       </Txt>
-      {action && (
+      {actions.map((action) => (
         <Button
+          key={action.label}
           variant="plain"
           tone="inverse"
           label={action.label}
@@ -75,7 +77,7 @@ function ToastCard({ message, action }: ShownToast): ReactNode {
             action.onPress()
           }}
         />
-      )}
+      ))}
     </Animated.View>
   )
 }

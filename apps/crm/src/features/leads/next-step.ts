@@ -16,3 +16,7 @@ export function nextStep(lead: Lead, now: number): NextStep | null {
   const minutes = minutesSince(lead.created_at, now)
   return { text: `Waiting ${formatMinutes(minutes)}`, tone: minutes < LONG_WAIT_MINUTES ? 'secondary' : 'warning' }
 }
+
+export function isFinished({ status }: Pick<Lead, 'status'>): boolean {
+  return status === 'closed' || status === 'lost'
+}

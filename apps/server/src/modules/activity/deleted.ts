@@ -36,13 +36,13 @@ export function repeated<Row extends Deletable>(row: Row | undefined, leadId: st
 /** Blanks the words of what can no longer be restored. */
 export function eraseDeleted(backend: Backend): Promise<void> {
   return backend.writeSystem('deleted notes and tasks', async ({ db, now }) => {
-    for (const [table, words] of [
-      ['notes', 'body'],
-      ['tasks', 'title'],
+    for (const [table, words, derived] of [
+      ['notes', 'body', { links: '[]' }],
+      ['tasks', 'title', {}],
     ] as const) {
       await db
         .updateTable(table)
-        .set({ [words]: '', quote: null, message_id: null })
+        .set({ [words]: '', ...derived, quote: null, message_id: null })
         .where('deleted_at', '<=', shifted(now, -UNDO_WINDOW))
         .where(sql.ref(words), '<>', sql.lit(''))
         .execute()

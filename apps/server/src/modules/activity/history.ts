@@ -4,6 +4,7 @@ import { type AccountScope, prepare } from '@leadcrm/db'
 import { sql } from 'kysely'
 import { beyond, fromCursor, type Position, toPage } from '../../core/cursors'
 import { requireLead } from '../leads/rows'
+import { toNote } from '../notes/rows'
 import { toTask } from '../tasks/rows'
 
 type Slice = Partial<Position> & { leadId: string; rows: number }
@@ -54,7 +55,12 @@ const SOURCES: Record<ActivityKind, (scope: AccountScope, slice: Slice) => Promi
   event: async (scope, slice) =>
     (await selectEvents(scope, slice)).map((event) => ({ kind: 'event', at: event.created_at, seq: event.seq, event })),
   note: async (scope, slice) =>
-    (await selectNotes(scope, slice)).map((note) => ({ kind: 'note', at: note.created_at, seq: note.seq, note })),
+    (await selectNotes(scope, slice)).map((note) => ({
+      kind: 'note',
+      at: note.created_at,
+      seq: note.seq,
+      note: toNote(note),
+    })),
   task: async (scope, slice) =>
     (await selectCompletedTasks(scope, slice)).map((row) => ({
       kind: 'task',

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { bodyOf, type ContactOutcome, type NewNote, type Note, type NotePatch } from '@leadcrm/contract/notes'
 import type { Page, PageRequest } from '@leadcrm/contract/paging'
-import type { AccountScope, AccountTables } from '@leadcrm/db'
-import { type Selectable, sql } from 'kysely'
+import type { AccountScope } from '@leadcrm/db'
+import { sql } from 'kysely'
 import type { Change } from '../../core/backend'
 import type { Caller } from '../../core/callers'
 import { beyond, fromCursor, toPage } from '../../core/cursors'
@@ -13,8 +13,7 @@ import { present, repeated, restorable } from '../activity/deleted'
 import { quoteOf } from '../activity/quotes'
 import { recordEvent } from '../events/record'
 import { requireLead } from '../leads/rows'
-
-type NoteRow = Selectable<AccountTables['notes']>
+import { findNote, linksIn, type NoteRow, toNote } from './rows'
 
 const CONTACT_SUMMARIES: Record<ContactOutcome, string> = {
   reached: 'Called and reached them',
@@ -24,12 +23,12 @@ const CONTACT_SUMMARIES: Record<ContactOutcome, string> = {
   emailed: 'Sent an email',
 }
 
-function findNote({ db }: AccountScope, id: string): Promise<NoteRow | undefined> {
-  return db.selectFrom('notes').selectAll().where('id', '=', id).executeTakeFirst()
+async function requireNote(scope: AccountScope, leadId: string, id: string): Promise<NoteRow> {
+  return present('Note', await findNote(scope, id), leadId)
 }
 
-export async function getNote(scope: AccountScope, leadId: string, id: string): Promise<NoteRow> {
-  return present('Note', await findNote(scope, id), leadId)
+export async function getNote(scope: AccountScope, leadId: string, id: string): Promise<Note> {
+  return toNote(await requireNote(scope, leadId, id))
 }
 
 export async function listNotes(
@@ -49,16 +48,19 @@ export async function listNotes(
     .orderBy('seq', 'desc')
     .limit(limit + 1)
     .execute()
-  return toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+  const page = toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+  return { ...page, items: page.items.map(toNote) }
 }
 
-export function createNote(caller: Caller, leadId: string, fields: NewNote): Promise<Saved<Note>> {
+export async function createNote(caller: Caller, leadId: string, fields: NewNote): Promise<Saved<Note>> {
   const id = fields.id ?? randomUUID()
   const outcome = fields.outcome ?? null
+  const body = bodyOf(fields)
+  const links = await linksIn(caller.scope, body)
   return caller.write(async (change) => {
     const before = await requireLead(change, leadId)
     const existing = repeated(await findNote(change, id), leadId)
-    if (existing) return { record: existing, created: false }
+    if (existing) return { record: toNote(existing), created: false }
 
     const quote = await quoteOf(change, leadId, fields.message_id)
     const summary = outcome ? CONTACT_SUMMARIES[outcome] : 'Added a note'
@@ -70,7 +72,8 @@ export function createNote(caller: Caller, leadId: string, fields: NewNote): Pro
         lead_id: leadId,
         author_id: caller.userId,
         author_name: caller.name,
-        body: bodyOf(fields),
+        body,
+        links,
         outcome,
         ...quote,
         // Its event's time, which is what keeps it in order among the lead's other events.
@@ -80,17 +83,23 @@ export function createNote(caller: Caller, leadId: string, fields: NewNote): Pro
       .returningAll()
       .executeTakeFirst()
     if (!record) throw idTaken()
-    return { record, created: true }
+    return { record: toNote(record), created: true }
   })
 }
 
-export function updateNote(caller: Caller, leadId: string, id: string, { body, pinned }: NotePatch): Promise<Note> {
+export async function updateNote(
+  caller: Caller,
+  leadId: string,
+  id: string,
+  { body, pinned }: NotePatch,
+): Promise<Note> {
+  const links = await linksIn(caller.scope, body ?? '')
   return caller.write(async (change) => {
-    const note = await getNote(change, leadId, id)
+    const note = await requireNote(change, leadId, id)
     if (body !== undefined && note.author_id !== caller.userId) {
       throw new Problem('forbidden', 'Only the author can edit a note')
     }
-    const edit = body === undefined || body === note.body ? {} : { body, edited_at: change.now }
+    const edit = body === undefined || body === note.body ? {} : { body, links, edited_at: change.now }
     return revise(change, note, { ...edit, pinned: pinned ?? note.pinned })
   })
 }
@@ -98,7 +107,7 @@ export function updateNote(caller: Caller, leadId: string, id: string, { body, p
 /** Its event stays, as a record that something was added. It never held the text. */
 export function deleteNote(caller: Caller, leadId: string, id: string): Promise<void> {
   return caller.write(async (change) => {
-    const note = await getNote(change, leadId, id)
+    const note = await requireNote(change, leadId, id)
     requireAuthorOrOwner(caller, note, 'delete')
     await revise(change, note, { deleted_at: change.now })
   })
@@ -121,9 +130,9 @@ function requireAuthorOrOwner({ userId, role }: Caller, note: NoteRow, verb: str
 async function revise(
   change: Change,
   note: NoteRow,
-  columns: Partial<Pick<NoteRow, 'body' | 'edited_at' | 'pinned' | 'deleted_at'>>,
+  columns: Partial<Pick<NoteRow, 'body' | 'links' | 'edited_at' | 'pinned' | 'deleted_at'>>,
 ): Promise<Note> {
   await change.db.updateTable('notes').set(columns).where('seq', '=', note.seq).execute()
   change.emit(syncNotice(rooms.account(change.accountId), 'notes', note.lead_id))
-  return { ...note, ...columns }
+  return toNote({ ...note, ...columns })
 }

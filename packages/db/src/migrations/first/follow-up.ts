@@ -10,6 +10,7 @@ export function followUpTables({ seq, instant }: Ddl): string[] {
       author_id text not null,
       author_name text not null,
       body text not null,
+      links text not null default '[]',
       outcome text,
       message_id text,
       quote text,
