@@ -65,12 +65,25 @@ const STRETCH: Parser = phraseParser(
   },
 )
 
-/** Chrono's parsers, without its refiners: they join days to times and into ranges, which is done here by other rules. */
+const COUNTED_DAYS: Parser = phraseParser(
+  words`(?<ahead>in )?(?:about |around )?(?<count>a couple(?: of)?|a|${SMALL_NUMBER}) (?<unit>day|week|fortnight)s?
+    (?: (?<way>ago|from now))?`,
+  ({ groups: { ahead, count = '', unit = '', way }, after, reference }) => {
+    if ((!ahead && !way) || /^ (?:from|on) /i.test(after)) return null
+    const units = /couple/i.test(count) ? 2 : /^a$/i.test(count) ? 1 : smallNumber(count)
+    const days = units * (/day/i.test(unit) ? 1 : /week/i.test(unit) ? 7 : 14)
+    return daysOn(reference, /ago/i.test(way ?? '') ? -days : days)
+  },
+)
+
+// Chrono reads dates and weekdays. Its parsers of times and durations are left out, being replaced by stricter ones
+// (and quadratic on "1 day 1 day …"), as are its refiners, which join days to times by other rules than a chat's.
+const CALENDAR_PARSERS = casual.parsers.filter((parser: Parser) => !/Time|Relative/.test(parser.constructor.name))
 const READER = new Chrono({
-  parsers: [STRETCH, NEARBY_DAY, SHORT_WEEKDAY, DATE_OF_MONTH, ...casual.parsers],
+  parsers: [STRETCH, NEARBY_DAY, SHORT_WEEKDAY, COUNTED_DAYS, DATE_OF_MONTH, ...CALENDAR_PARSERS],
   refiners: [],
 })
-const MAY_HOLD_ONE = words`\d(?:[/.-]\d|st|nd|rd|th)|(?:\b|\d)(?:${WEEKDAY}|${MONTH}|${TOMORROW}|today|yesterday|days?|week(?:s|end)?|month|${ORDINALS.join('|')}|thirtieth)\b`
+const MAY_HOLD_ONE = words`\d(?:[/.-]\d|st|nd|rd|th)|(?:\b|\d)(?:${WEEKDAY}|${MONTH}|${TOMORROW}|today|yesterday|days?|week(?:s|end)?|fortnight|month|${ORDINALS.join('|')}|thirtieth)\b`
 const LAST_DAY = dayOf(9999, 12, 30) ?? 0
 const MONTH_FIRST = new Set([
   'US',
@@ -125,7 +138,7 @@ function isMeantAsDay(phrase: string, before: string, after: string, asked: bool
   if (/^may (?:first|second)$/i.test(phrase)) return !/\b(?:i|we|you|it|they) $/i.test(before)
   if (/^today$/i.test(phrase)) return !COURTESY.test(before) && !/^'s/.test(after)
   return (
-    !/^(?:now|for|within|last night)\b|week(?:day|end)/i.test(phrase) && !/\b(?:black|cyber|good|happy) $/i.test(before)
+    !/^(?:now|last night)\b|week(?:day|end)/i.test(phrase) && !/\b(?:black|cyber|good|happy) $/i.test(before)
   )
 }
 
@@ -166,8 +179,6 @@ function saidDay({ start, text }: ParsedResult, today: number, country: string):
     const ahead = today + (((start.get('weekday') ?? 0) - now.weekday + 7) % 7)
     return { form: /this/i.test(text) ? 'date' : 'weekday', ahead, behind: ahead === today ? today : ahead - 7 }
   }
-  // Of "next 3 days", "past 2 weeks" and "in 3 days", only the last names a day.
-  if (tags.has('result/relativeDate') && !/^in (?!the).*(?:day|week)|(?:ago|from now)$/i.test(text)) return null
   // In "March 16, 1200 Oak Street" the figure is no year.
   const datedYear = start.isCertain('year') && year > 1900 && year < now.year + 10
   if (datedYear || (start.isCertain('year') && !new RegExp(MONTH, 'i').test(text))) {

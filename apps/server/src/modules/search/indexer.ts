@@ -5,8 +5,8 @@ import { type Job, repeat } from '../../core/jobs'
 import { accountSeqOf, loadTexts } from './texts'
 import { indexedWords } from './words'
 
-/** A batch holds up the account's other writes, so it is kept to a few milliseconds. */
-const BATCH_ROWS = 250
+/** A batch holds up the account's other writes, so it is kept to some tens of milliseconds at most. */
+const BATCH_ROWS = 500
 const BATCH_CHARACTERS = 60_000
 const PAUSE_MS = 250
 
