@@ -137,9 +137,7 @@ function isMeantAsDay(phrase: string, before: string, after: string, asked: bool
       : /May/.test(phrase) && NOT_A_NOUN.test(after)
   if (/^may (?:first|second)$/i.test(phrase)) return !/\b(?:i|we|you|it|they) $/i.test(before)
   if (/^today$/i.test(phrase)) return !COURTESY.test(before) && !/^'s/.test(after)
-  return (
-    !/^(?:now|last night)\b|week(?:day|end)/i.test(phrase) && !/\b(?:black|cyber|good|happy) $/i.test(before)
-  )
+  return !/^(?:now|last night)\b|week(?:day|end)/i.test(phrase) && !/\b(?:black|cyber|good|happy) $/i.test(before)
 }
 
 /** A request for a date this recent is a slip or a story, and not a booking eleven months away. */
