@@ -7,22 +7,31 @@ if (!hasPostgres) {
   console.warn("PostgreSQL's server programs are not installed, so the server's tests run on SQLite alone.")
 }
 
-// A *.db.test.ts file runs once on each database; any other test file runs once.
-const ON_EACH_DATABASE = ['apps/server/**/*.db.test.ts']
+// A *.db.test.ts file runs on each database, a *.postgres.test.ts file on that one, and any other on SQLite.
+const ON_EACH_DATABASE = 'apps/server/**/*.db.test.ts'
+const ON_POSTGRES = 'apps/server/**/*.postgres.test.ts'
 const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 20_000 } }, isolate: false }
 
 export default defineConfig({
   test: {
+    globalSetup: 'apps/server/test/build-setup.ts',
     projects: [
       { test: { name: 'app', include: ['apps/crm/src/**/*.test.ts'] } },
-      { test: { ...shared, name: 'sqlite', include: ['apps/server/**/*.test.ts', 'packages/*/src/**/*.test.ts'] } },
+      {
+        test: {
+          ...shared,
+          name: 'sqlite',
+          include: ['apps/server/**/*.test.ts', 'packages/*/src/**/*.test.ts'],
+          exclude: [ON_POSTGRES, '**/node_modules/**'],
+        },
+      },
       ...(hasPostgres
         ? [
             {
               test: {
                 ...shared,
                 name: 'postgres',
-                include: ON_EACH_DATABASE,
+                include: [ON_EACH_DATABASE, ON_POSTGRES],
                 globalSetup: 'apps/server/test/postgres-setup.ts',
               },
             },

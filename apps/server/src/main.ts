@@ -5,6 +5,7 @@ import { type RunningServer, type ServerOptions, startServer } from './app'
 import { describeFailure, stopOnSignal } from './cli/command'
 import { readSettings, type Settings } from './core/settings'
 import { addAccountCommands } from './modules/accounts/commands'
+import { addBackupCommands } from './modules/backup/commands'
 import { addDemoCommand } from './modules/demo/commands'
 import { randomChat } from './modules/demo/visitors'
 import { addSendChatCommand } from './modules/intake/commands'
@@ -30,6 +31,7 @@ program
   })
 addDemoCommand(program, serve)
 addAccountCommands(program)
+addBackupCommands(program)
 addSendChatCommand(program, () => randomChat(Date.now()).lead)
 
 program.parseAsync().catch((error: unknown) => {

@@ -15,7 +15,7 @@ export interface Engine {
   /** Transactions with the same lock run one after another. Resolves once the commit is on disk. */
   transact<Result>(lock: string, work: (connection: Connection) => Promise<Result>): Promise<Result>
   /** PostgreSQL only: lets several servers pass socket events to each other. */
-  pool: Pool | null
+  messagePool: Pool | null
   close(): Promise<void>
 }
 

@@ -8,15 +8,21 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => parseTimest
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
-export function openPostgres(url: string): Engine {
-  const pool = new pg.Pool({ connectionString: url, types, max: 12, connectionTimeoutMillis: 10_000, keepAlive: true })
+function openPool(url: string, max: number): Pool {
+  const pool = new pg.Pool({ connectionString: url, types, max, connectionTimeoutMillis: 10_000, keepAlive: true })
   // A dropped connection fails its own query. Left unheard, the event would end the process as well.
   const ignore = (): void => {}
-  pool.on('error', ignore).on('connect', (client: PoolClient) => client.on('error', ignore))
+  return pool.on('error', ignore).on('connect', (client: PoolClient) => client.on('error', ignore))
+}
+
+export function openPostgres(url: string): Engine {
+  const pool = openPool(url, 12)
+  // One connection listens and one sends, which keeps events in order.
+  const messagePool = openPool(url, 2)
 
   return {
     reader: connectionOn(pool),
-    pool,
+    messagePool,
     async transact<Result>(lock: string, work: (connection: Connection) => Promise<Result>): Promise<Result> {
       const client = await pool.connect()
       let broken = false
@@ -32,7 +38,7 @@ export function openPostgres(url: string): Engine {
         client.release(broken)
       }
     },
-    close: () => pool.end(),
+    close: async () => void (await Promise.all([pool.end(), messagePool.end()])),
   }
 }
 

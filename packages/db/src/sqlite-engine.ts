@@ -55,7 +55,7 @@ export function openSqlite(file: string): Engine {
 
   return {
     reader: sqliteConnection(reading),
-    pool: null,
+    messagePool: null,
     transact<Result>(_lock: string, work: (connection: Connection) => Promise<Result>): Promise<Result> {
       return new Promise<Result>((resolve, reject) => {
         queue.push({ work, resolve: resolve as QueuedWrite['resolve'], reject })

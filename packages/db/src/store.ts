@@ -15,7 +15,7 @@ export interface Store {
    * followed by a write has no race. `work` must await nothing but its own queries: others wait for it.
    */
   transact<Result>(lock: string, work: (connection: Connection) => Promise<Result>): Promise<Result>
-  pool: Pool | null
+  messagePool: Pool | null
   close(): Promise<void>
 }
 
@@ -32,7 +32,7 @@ export async function openStore(location: StoreLocation): Promise<Store> {
     account: (accountId) => new AccountScope(engine.reader, accountId),
     system: new SystemScope(engine.reader),
     transact: engine.transact,
-    pool: engine.pool,
+    messagePool: engine.messagePool,
     close: engine.close,
   }
 }

@@ -38,7 +38,8 @@ const STATEMENTS = {
     query: (words: string[], prefix: boolean) => words.map((word) => `"${word}"`).join(' ') + (prefix ? '*' : ''),
   },
   postgres: {
-    remove: 'delete from text_words where key = any (array(select (value ->> 0)::bigint from jsonb_array_elements($1)))',
+    remove:
+      'delete from text_words where key = any (array(select (value ->> 0)::bigint from jsonb_array_elements($1)))',
     add: `insert into text_words
       select (value ->> 0)::bigint, array_to_tsvector(string_to_array(value ->> 1, ' '))
       from jsonb_array_elements($1) where value ->> 1 <> ''`,
@@ -50,7 +51,11 @@ const STATEMENTS = {
 }
 
 /** Replaces what the index holds for these rows. */
-export async function indexWords({ connection }: AccountScope, accountSeq: number, texts: IndexedText[]): Promise<void> {
+export async function indexWords(
+  { connection }: AccountScope,
+  accountSeq: number,
+  texts: IndexedText[],
+): Promise<void> {
   const rows = texts.map(({ kind, seq, words }) => {
     const shelf = shelfName(accountSeq, kind, seq)
     return [wordKey(kind, seq), words.length > 0 ? shelf + words.join(` ${shelf}`) : '']

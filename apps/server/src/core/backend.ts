@@ -1,6 +1,5 @@
 import { EventEmitter } from 'node:events'
 import { mkdirSync } from 'node:fs'
-import path from 'node:path'
 import {
   AccountScope,
   type Connection,
@@ -12,7 +11,7 @@ import {
 } from '@leadcrm/db'
 import { type Logger, pino } from 'pino'
 import type { Emission } from './emissions'
-import type { Settings } from './settings'
+import { type Settings, sqliteFile } from './settings'
 import type { Clock } from './time'
 
 /** News within one process, sent after the commit. Background work also polls, so none of it depends on these. */
@@ -58,8 +57,8 @@ export async function openBackend(settings: Settings, options: BackendOptions = 
   const { clock = Date.now, log = pino({ base: null, serializers: { error: withoutValues } }, process.stderr) } =
     options
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
-  const sqliteFile = settings.inMemory ? IN_MEMORY : path.join(settings.dataDir, 'leadcrm.sqlite')
-  const store = await openStore(settings.databaseUrl ? { postgresUrl: settings.databaseUrl } : { sqliteFile })
+  const file = settings.inMemory ? IN_MEMORY : sqliteFile(settings)
+  const store = await openStore(settings.databaseUrl ? { postgresUrl: settings.databaseUrl } : { sqliteFile: file })
 
   async function transact<Scope extends object, Result>(
     lock: string,

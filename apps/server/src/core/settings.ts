@@ -64,3 +64,7 @@ export function localUrl({ host, port }: Settings): string {
 export function publicUrl(settings: Settings): string {
   return settings.publicUrl ?? localUrl(settings)
 }
+
+export function sqliteFile({ dataDir }: Settings): string {
+  return path.join(dataDir, 'leadcrm.sqlite')
+}

@@ -1,11 +1,11 @@
 import type { Server as HttpServer } from 'node:http'
 import type { ServerEvents } from '@leadcrm/contract/realtime'
-import { createAdapter } from '@socket.io/postgres-adapter'
 import { Server } from 'socket.io'
 import type { Backend } from '../core/backend'
 import type { Caller, Guards } from '../core/callers'
 import { type Emission, rooms } from '../core/emissions'
 import { Problem } from '../core/problem'
+import { linkServers } from './between-servers'
 
 export interface Sockets {
   send(emission: Emission): void
@@ -21,9 +21,7 @@ export function attachSockets(server: HttpServer, backend: Backend, guards: Guar
     // Clients send nothing but their token.
     maxHttpBufferSize: 4096,
   })
-  const { pool } = backend.store
-  if (pool)
-    io.adapter(createAdapter(pool, { errorHandler: (error) => backend.log.error({ error }, 'Socket adapter failed') }))
+  if (backend.store.messagePool) linkServers(io, backend.store.messagePool, backend.log)
 
   io.use((socket, next) => {
     const { token } = socket.handshake.auth
@@ -33,18 +31,18 @@ export function attachSockets(server: HttpServer, backend: Backend, guards: Guar
         socket.data.caller = caller
         next()
       },
-      (error: unknown) => next(new Error(error instanceof Problem ? error.code : 'unavailable')),
+      // A refused client stops retrying, so in an outage the connection is cut instead.
+      (error: unknown) => (error instanceof Problem ? next(new Error(error.code)) : socket.conn.close()),
     )
   })
 
   io.on('connection', (socket) => {
     const { scope, userId, sessionId, tokenExpiresAt } = socket.data.caller
     void socket.join([rooms.account(scope.accountId), rooms.user(userId), rooms.session(sessionId)])
-    const drop = (): void => void socket.disconnect(true)
-    const expiry = setTimeout(drop, Date.parse(tokenExpiresAt) - Date.parse(backend.now()))
+    const expiry = setTimeout(() => socket.disconnect(true), Date.parse(tokenExpiresAt) - Date.parse(backend.now()))
     socket.on('disconnect', () => clearTimeout(expiry))
     // A sign-out between the first check and joining the rooms would have missed this socket.
-    guards.member(socket.data.token).catch(drop)
+    guards.member(socket.data.token).catch(() => socket.conn.close())
   })
 
   return {

@@ -35,7 +35,7 @@ export async function eraseFromDisk(settings: Settings, fileKey: string): Promis
   await Promise.all(Object.values(pathsOf(settings, fileKey)).map((file: string) => rm(file, { force: true })))
 }
 
-async function flush(fileOrFolder: string): Promise<void> {
+export async function flush(fileOrFolder: string): Promise<void> {
   const handle = await open(fileOrFolder)
   await handle.sync().finally(() => handle.close())
 }
