@@ -10,7 +10,9 @@ export type PartOfDay = z.infer<typeof partOfDay>
 const place = { message_id: z.string(), sender, start: z.number(), end: z.number() }
 
 const mention = z.discriminatedUnion('kind', [
-  z.object({ ...place, kind: z.enum(['phone', 'email', 'link']), value: z.string() }),
+  /** `value` is for dialling, and `formatted` for reading and saving. */
+  z.object({ ...place, kind: z.literal('phone'), value: z.string(), formatted: z.string() }),
+  z.object({ ...place, kind: z.enum(['email', 'link']), value: z.string() }),
   z.object({ ...place, kind: z.literal('when'), date: z.string().nullable(), time: z.string().nullable() }),
 ])
 export type Mention = z.infer<typeof mention>

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { literalText, storedId, storedInstant, trimmedText } from './fields'
+import { instantField, literalText, storedId, storedInstant, trimmedText } from './fields'
 import { LIMITS } from './limits'
 import { pageOf, pageQueryUpTo } from './paging'
 
@@ -53,3 +53,7 @@ export type TranscriptSummary = z.infer<typeof transcriptSummary>
 
 export const transcriptFindQuery = z.object({ q: trimmedText('Search text', LIMITS.searchLength).default('') })
 export const transcriptMatches = z.object({ message_ids: z.array(z.string()) })
+
+/** The device's own today, since that is the day its user sees. */
+export const aheadQuery = z.object({ due_from: instantField, due_before: instantField })
+export type AheadQuery = z.infer<typeof aheadQuery>

@@ -13,6 +13,7 @@ export const keys = {
 
   leadLists: ['leads'],
   leadList: (filter: LeadFilter) => ['leads', filter] as const,
+  leadsAhead: ['leads-ahead'],
 
   /** The lead itself, and the start of every key about it. */
   lead: (leadId: string) => ['lead', leadId] as const,

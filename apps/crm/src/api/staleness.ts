@@ -22,7 +22,7 @@ function anyRelatedLeads(key: QueryKey): boolean {
   return partialMatchKey(key, keys.relatedLeads(String(key[1])))
 }
 
-const leadSummaries = under(keys.leadLists, keys.unreadCounts, keys.inbox)
+const leadSummaries = under(keys.leadLists, keys.leadsAhead, keys.unreadCounts, keys.inbox)
 const acrossLeads = [leadSummaries, anyRelatedLeads, under(keys.reports, keys.search, keys.reminders)]
 
 export function changedByEvent({ lead_id, actor }: LeadEvent): KeyTest[] {
@@ -35,7 +35,7 @@ export function changedBySync({ kind, lead_id }: SyncNotice): KeyTest[] {
     case 'read':
       return [leadSummaries, (key) => key.length === 2 && partialMatchKey(key, keys.lead(lead_id ?? ''))]
     case 'tasks':
-      return [under(keys.leadLists, keys.reminders), ...(lead_id === null ? [everything] : lead)]
+      return [under(keys.leadLists, keys.leadsAhead, keys.reminders), ...(lead_id === null ? [everything] : lead)]
     case 'reminders':
       return [under(keys.agenda)]
     case 'notes':

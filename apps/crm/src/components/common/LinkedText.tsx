@@ -26,11 +26,11 @@ interface LinkedTextProps extends Omit<ComponentProps<typeof Txt>, 'children'> {
   marksCurrent?: boolean
 }
 
-export function openWebPage(url: string): void {
-  if (isWebAddress(url)) openURL(url).catch(() => showToast('This link could not be opened'))
+function openWebPage(url: string): void {
+  openURL(url).catch(() => showToast('This link could not be opened'))
 }
 
-export function isWebAddress(url: string): boolean {
+function isWebAddress(url: string): boolean {
   return /^https?:\/\/\S/i.test(url)
 }
 

@@ -7,6 +7,7 @@ export type LeadTab = (typeof LEAD_TABS)[number]
 interface LeadPlace {
   tab?: LeadTab
   message?: string
+  note?: string
   task?: string
 }
 

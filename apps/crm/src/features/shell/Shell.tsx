@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PageNotice } from '@/components/ui/Page'
 import { AlertHost } from '@/features/alerts/AlertHost'
 import { LeadListScreen } from '@/features/leads/list/LeadListScreen'
+import { FetchAhead } from '@/features/transcript/fetch-ahead'
 import { radius, size, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
 import { OfflineStrip } from './OfflineStrip'
@@ -54,6 +55,7 @@ export function Shell(): ReactNode {
         </View>
       </View>
       <AlertHost />
+      <FetchAhead />
     </View>
   )
 }

@@ -1,82 +1,132 @@
 import type { Lead } from '@leadcrm/contract/leads'
 import type { TranscriptMessage } from '@leadcrm/contract/transcript'
-import { FlashList } from '@shopify/flash-list'
-import { useInfiniteQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
+import { useIsFocused, useLocalSearchParams } from 'expo-router'
 import MessageSquare from 'lucide-react-native/icons/message-square'
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
-import { getTranscript } from '@/api/generated'
-import { keys } from '@/api/query-keys'
-import { loadMore, MoreRows } from '@/components/common/MoreRows'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { QueryFallback } from '@/components/common/QueryFallback'
+import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/States'
-import { Txt } from '@/components/ui/Txt'
-import { byCursor, rowsOf } from '@/lib/paging'
-import { formatMoment } from '@/lib/time'
+import { useContact } from '@/features/leads/use-contact'
+import { useHotkeys } from '@/lib/use-hotkeys'
 import { useNow } from '@/lib/use-now'
-import { radius, size, space } from '@/theme/tokens'
-import { themedStyles } from '@/theme/use-theme'
+import { completionHaptic } from '@/theme/haptics'
+import { chatMentions } from './chat-queries'
+import { ChatHeader } from './ChatHeader'
+import { useColumn } from './column'
+import { linksByMessage } from './contact-details'
+import { FindBar } from './FindBar'
+import { KeyDetails } from './KeyDetails'
+import { useMessageActions } from './message-actions'
+import { MessageList } from './MessageList'
+import { MessageRow } from './MessageRow'
+import { MessageSheet } from './MessageSheet'
+import { type Chat, useChat } from './use-chat'
+import { useFind } from './use-find'
+import { useUnseen } from './use-unseen'
 
 export function TranscriptTab({ lead }: { lead: Lead }): ReactNode {
   if (lead.source === 'manual') return <EmptyState icon={MessageSquare} message="No chat for this lead" />
-  return <Chat lead={lead} />
+  return <ChatReader lead={lead} />
 }
 
-function Chat({ lead }: { lead: Lead }): ReactNode {
-  const styles = useStyles()
-  const now = useNow()
-  const query = useInfiniteQuery({
-    ...byCursor,
-    queryKey: keys.transcript(lead.id),
-    queryFn: ({ pageParam }) => getTranscript({ path: { id: lead.id }, query: { cursor: pageParam } }),
+/** Opens at the message that the address names, or else at the new ones. Returns what to call when the reader scrolls. */
+function useOpeningPlace(chat: Chat, firstNewId: string | undefined): () => void {
+  const asked = useLocalSearchParams<{ message?: string }>().message
+  const loaded = chat.pages.data !== undefined
+  const scrolled = useRef(false)
+
+  const showAsked = useEffectEvent((id: string) => chat.show({ id, as: 'message' }))
+  useEffect(() => {
+    if (loaded && asked) showAsked(asked)
+  }, [loaded, asked])
+
+  // On a slow connection, the reader may have gone somewhere by the time that the new messages are known.
+  const showNew = useEffectEvent((id: string) => {
+    if (!asked && !chat.target && !scrolled.current) chat.show({ id, as: 'new' })
   })
-  const messages = rowsOf(query.data)
-  if (!query.data) return <QueryFallback query={query} />
-  if (messages.length === 0) return <EmptyState icon={MessageSquare} message="This chat has no messages." />
-  return (
-    <FlashList
-      tabIndex={0}
-      data={messages}
-      keyExtractor={(message) => message.id}
-      renderItem={({ item }) => <Bubble message={item} visitor={lead.name} now={now} />}
-      onEndReached={() => loadMore(query)}
-      ListFooterComponent={<MoreRows query={query} />}
-      contentContainerStyle={styles.chat}
-    />
-  )
+  useEffect(() => {
+    if (firstNewId !== undefined) showNew(firstNewId)
+  }, [firstNewId])
+
+  return () => {
+    scrolled.current = true
+  }
 }
 
-function Bubble({ message, visitor, now }: { message: TranscriptMessage; visitor: string; now: number }): ReactNode {
-  const styles = useStyles()
-  const { sender, sender_name, text, sent_at } = message
-  if (sender === 'system') {
-    return (
-      <Txt variant="caption" tone="secondary" centered style={styles.line}>
-        {text}
-      </Txt>
-    )
+function ChatReader({ lead }: { lead: Lead }): ReactNode {
+  const column = useColumn()
+  const now = useNow()
+  const chat = useChat(lead.id)
+  const unseen = useUnseen(lead.id, chat)
+  const find = useFind(lead.id, chat)
+  const mentions = useQuery(chatMentions(lead.id))
+  const actions = useMessageActions(lead)
+  const { start } = useContact(lead)
+  const [menuFor, setMenuFor] = useState<TranscriptMessage>()
+  const onReaderScroll = useOpeningPlace(chat, unseen.openAt)
+  const finding = find.typed !== null
+  const openFind = (): void => find.setTyped(find.typed ?? '')
+  useHotkeys({ f: openFind }, useIsFocused())
+
+  const links = linksByMessage(mentions.data?.items ?? [])
+  const askedId = chat.target?.as === 'message' ? chat.target.id : undefined
+  const openMenu = (message: TranscriptMessage): void => {
+    completionHaptic()
+    setMenuFor(message)
   }
-  const operator = sender === 'operator'
-  const author = operator ? (sender_name ? `${sender_name}, operator` : 'Operator') : (sender_name ?? visitor)
+
+  if (!chat.pages.data) return <QueryFallback query={chat.pages} />
+  if (chat.messages.length === 0) return <EmptyState icon={MessageSquare} message="This chat has no messages." />
   return (
-    <View testID="message" style={[styles.line, operator ? styles.end : styles.start]}>
-      <View style={[styles.bubble, operator ? styles.operator : styles.visitor]}>
-        <Txt selectable>{text}</Txt>
+    <View style={styles.reader}>
+      <View style={column}>
+        {finding && <FindBar find={find} />}
+        {!finding && mentions.data && (
+          <KeyDetails
+            lead={lead}
+            mentions={mentions.data}
+            now={now}
+            onShow={(id) => chat.show({ id, as: 'message' })}
+          />
+        )}
+        {!finding && mentions.isError && !mentions.data && (
+          <Button variant="plain" label="Could not load the key details. Retry" onPress={() => mentions.refetch()} />
+        )}
+        {!finding && <ChatHeader lead={lead} chat={chat} now={now} onFind={openFind} />}
       </View>
-      <Txt variant="caption" tone="secondary" style={styles.author}>
-        {author} · {formatMoment(sent_at, now)}
-      </Txt>
+      <MessageList
+        key={chat.anchor}
+        chat={chat}
+        unseen={unseen}
+        onReaderScroll={onReaderScroll}
+        renderRow={({ message, ...row }) => (
+          <MessageRow
+            {...row}
+            message={message}
+            visitorName={lead.name}
+            now={now}
+            links={links.get(message.id)}
+            wanted={find.wanted}
+            pointedAs={message.id === find.currentId ? 'match' : message.id === askedId ? 'message' : undefined}
+            actions={actions}
+            onMenu={openMenu}
+            onContact={start}
+          />
+        )}
+      />
+      {menuFor && (
+        <MessageSheet
+          message={menuFor}
+          visitorName={lead.name}
+          now={now}
+          actions={actions}
+          onClose={() => setMenuFor(undefined)}
+        />
+      )}
     </View>
   )
 }
 
-const useStyles = themedStyles((colors, wide) => ({
-  chat: { paddingHorizontal: wide ? space.lg : space.md, paddingTop: space.md, paddingBottom: space.xl },
-  line: { maxWidth: size.reading, gap: space.xs, paddingBottom: 12 },
-  start: { alignItems: 'flex-start' },
-  end: { alignItems: 'flex-end' },
-  bubble: { maxWidth: '82%', paddingHorizontal: 12, paddingVertical: space.sm, borderRadius: radius.card },
-  visitor: { backgroundColor: colors.fill, borderBottomLeftRadius: space.xs },
-  operator: { borderWidth: 1, borderColor: colors.edge, borderBottomRightRadius: space.xs },
-  author: { paddingHorizontal: space.xs },
-}))
+const styles = StyleSheet.create({ reader: { flex: 1 } })

@@ -12,6 +12,7 @@ import { blankOut, byStart, textAfter, textBefore, words, type Span } from './sp
 export interface Phone extends Span {
   kind: 'phone'
   value: string
+  formatted: string
 }
 
 const SEVEN_DIGITS = /\d(?:[\s.()\-\u2010-\u2015/]{0,3}\d){6}/
@@ -55,8 +56,9 @@ export function findPhones(text: string, country: string, question: Question | n
     if (label !== 'phone' && (!wellFormed.has(span) || /^\d{2,4}0-\d{2}00$/.test(typed))) return []
 
     const extension = EXTENSION.exec(after)
-    const value = diallable(typed, region, northAmerican) + (extension ? ` x${extension[1]}` : '')
-    return [{ kind: 'phone', start: span.start, end: span.end + (extension?.[0].length ?? 0), value }]
+    const [number, suffix] = [diallable(typed, region, northAmerican), extension ? ` x${extension[1]}` : '']
+    const end = span.end + (extension?.[0].length ?? 0)
+    return [{ kind: 'phone', start: span.start, end, value: number + suffix, formatted: readable(number, typed, region) + suffix }]
   })
 }
 
@@ -90,4 +92,12 @@ function diallable(typed: string, region: CountryCode | undefined, northAmerican
   const national = northAmerican && parsed?.countryCallingCode === '1' && /^[2-9]\d{9}$/.test(parsed.nationalNumber)
   if (parsed && (national || (parsed.isValid() && digitsOf(typed).length > 7))) return parsed.number
   return readPhone(typed)?.number ?? digitsOf(typed)
+}
+
+/** As people write it: with its country code only if it is foreign, or was typed with one. */
+function readable(number: string, typed: string, region: CountryCode | undefined): string {
+  const parsed = parsePhoneNumberFromString(number)
+  if (!parsed) return readPhone(typed) ? typed : number
+  const local = region !== undefined && parsed.countryCallingCode === getCountryCallingCode(region)
+  return local && !typed.includes('+') ? parsed.formatNational() : parsed.formatInternational()
 }

@@ -129,6 +129,16 @@ describe('phones, emails and links', () => {
     ['javascript:alert(1) ftp://dana@example.test file:///etc tel:1', ''],
   ])('%s', async (script, expected) => expect(await found(script)).toBe(expected))
 
+  test('a phone is written for reading, with a country code only if it was typed or is needed', async () => {
+    const { items } = await readChat(chat('3125550142 ext 7 | +13125550143 | 011442079460958 | 555-0142'), CHICAGO)
+    expect(items.map((item) => item.kind === 'phone' && item.formatted)).toEqual([
+      '(312) 555-0142 x7',
+      '+1 312 555 0143',
+      '+44 20 7946 0958',
+      '555-0142',
+    ])
+  })
+
   test('the country decides the region', async () => {
     expect(await found('ring 020 7946 0958', LONDON)).toBe('+442079460958')
   })

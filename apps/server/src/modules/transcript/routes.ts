@@ -1,5 +1,8 @@
 import { idParams } from '@leadcrm/contract/fields'
+import { lead } from '@leadcrm/contract/leads'
+import { pageOf } from '@leadcrm/contract/paging'
 import {
+  aheadQuery,
   transcriptFindQuery,
   transcriptMatches,
   transcriptPage,
@@ -8,6 +11,7 @@ import {
   transcriptSummaryQuery,
 } from '@leadcrm/contract/transcript'
 import { route, type Route } from '../../http/route'
+import { listLeadsAhead } from './ahead'
 import { findInTranscript, getTranscript, summarizeTranscript } from './service'
 
 export const transcriptRoutes: Route[] = [
@@ -45,5 +49,15 @@ export const transcriptRoutes: Route[] = [
     handle: async ({ caller, params, query }) => ({
       message_ids: await findInTranscript(caller.scope, params.id, query.q),
     }),
+  }),
+  route({
+    name: 'listLeadsAhead',
+    summary: 'The leads to keep for reading offline: the newest 30 unread, and those with an open task due in a period',
+    method: 'GET',
+    path: '/leads-ahead',
+    access: 'member',
+    query: aheadQuery,
+    reply: pageOf(lead),
+    handle: async ({ caller, query }) => ({ items: await listLeadsAhead(caller, query), next_cursor: null }),
   }),
 ]

@@ -17,6 +17,7 @@ import { nextStep } from '../next-step'
 import { useContact } from '../use-contact'
 import { DeleteLead } from './DeleteLead'
 import { InfoRow, InfoSection } from './InfoParts'
+import { SameVisitor } from './SameVisitor'
 import { StatusPicker } from './StatusPicker'
 
 export function InfoTab({ lead }: { lead: Lead }): ReactNode {
@@ -93,6 +94,7 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
           <Txt tone={step.tone === 'secondary' ? 'text' : step.tone}>{step.text}</Txt>
         </InfoSection>
       )}
+      <SameVisitor lead={lead} />
       <DeleteLead lead={lead} />
     </ScrollView>
   )

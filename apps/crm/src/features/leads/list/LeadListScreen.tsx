@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button'
 import { Page } from '@/components/ui/Page'
 import { EmptyState } from '@/components/ui/States'
 import { showToast } from '@/components/ui/Toast'
+import { TextHits, useTextSearch } from '@/features/transcript/TextHits'
 import { rowsOf } from '@/lib/paging'
 import { floatingShadow, radius, space } from '@/theme/tokens'
 import { useWide } from '@/theme/use-theme'
@@ -31,6 +32,7 @@ export function LeadListScreen({ openId, behind }: LeadListScreenProps): ReactNo
   const online = useCanSave()
   const filter = useLeadFilter()
   const query = useLeadList(filter)
+  const textSearch = useTextSearch(filter)
   const filtered = Object.values(filter).some(Boolean)
   // The last filter's rows may stand in while this one's load, but not when they cannot.
   const loaded = query.data && (online || !query.isPlaceholderData)
@@ -62,9 +64,15 @@ export function LeadListScreen({ openId, behind }: LeadListScreenProps): ReactNo
             leads={rowsOf(query.data)}
             openId={openId}
             hotkeys={!behind}
-            empty={filtered ? <NoMatch /> : <NoLeads />}
-            footer={<MoreRows query={query} />}
-            onEndReached={() => loadMore(query)}
+            empty={!textSearch.empty ? <></> : filtered ? <NoMatch /> : <NoLeads />}
+            footer={
+              <>
+                <MoreRows query={query} />
+                <TextHits search={textSearch} />
+              </>
+            }
+            // Otherwise a search for a common word would keep pushing the chats and notes out of reach.
+            onEndReached={() => textSearch.hits.length === 0 && loadMore(query)}
             onRefresh={refresh}
           />
         ) : (

@@ -30,7 +30,7 @@ export function ListFilters({ hotkeys }: { hotkeys: boolean }): ReactNode {
         <TextBox
           ref={box}
           aria-label="Search leads"
-          placeholder="Search name, email, phone or company"
+          placeholder="Search leads, chats and notes"
           value={search}
           onChangeText={setSearch}
           maxLength={LIMITS.searchLength}

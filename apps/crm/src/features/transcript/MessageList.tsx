@@ -1,0 +1,134 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import { Animated, Platform, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { loadMore, MoreRows } from '@/components/common/MoreRows'
+import { Button } from '@/components/ui/Button'
+import { Icon } from '@/components/ui/Icon'
+import { Tappable } from '@/components/ui/Tappable'
+import { useSeen } from '@/lib/use-seen'
+import { between, useSpring } from '@/theme/motion'
+import { floatingShadow, radius, space } from '@/theme/tokens'
+import { themedStyles } from '@/theme/use-theme'
+import { type ChatRow, chatRows } from './chat-rows'
+import { useColumn } from './column'
+import type { Chat } from './use-chat'
+import { useReadingPlace } from './use-reading-place'
+import type { Unseen } from './use-unseen'
+
+interface MessageListProps {
+  chat: Chat
+  unseen: Unseen
+  renderRow: (row: ChatRow) => ReactElement
+  onReaderScroll: () => void
+}
+
+/** Only the rows near the screen are mounted, and pages load in both directions as the reader nears them. */
+export function MessageList({ chat, unseen, renderRow, onReaderScroll }: MessageListProps): ReactNode {
+  const styles = useStyles()
+  const column = useColumn()
+  const insets = useSafeAreaInsets()
+  const list = useRef<FlashListRef<ChatRow>>(null)
+  const { pages, messages, target } = chat
+  const rows = chatRows(messages, unseen.firstNewId)
+  const place = useReadingPlace(list, {
+    rows,
+    target,
+    holdsEnd: !pages.hasNextPage,
+    watched: useSeen(),
+    live: unseen.opened,
+    onSeen: unseen.markSeen,
+    onReaderScroll,
+  })
+
+  // The list asks for more only as it scrolls, and a reader who waits at the end does not.
+  const { hasNextPage, isFetching, isError, fetchNextPage } = pages
+  useEffect(() => {
+    if (place.atEnd && place.settled && hasNextPage && !isFetching && !isError) void fetchNextPage()
+  }, [place.atEnd, place.settled, hasNextPage, isFetching, isError, fetchNextPage])
+
+  const waiting = messages.filter(({ arrival }) => arrival > unseen.seenUpTo)
+  const waitingBeyond = hasNextPage && (chat.totals?.last_arrival ?? 0) > unseen.seenUpTo
+  const news = waitingBeyond ? 'New messages' : waiting.length > 0 ? newMessages(waiting.length) : undefined
+
+  return (
+    <View style={styles.frame} onLayout={place.onResize}>
+      <FlashList
+        ref={list}
+        testID="chat"
+        role="region"
+        aria-label="Messages"
+        tabIndex={0}
+        data={rows}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item, index }) => (
+          <View style={column}>
+            {index === 0 && <MoreRows query={pages} earlier />}
+            {renderRow(item)}
+          </View>
+        )}
+        {...place.listProps}
+        // A browser selects, tabs and reads aloud in the page's order, which reusing rows would scramble.
+        maxItemsInRecyclePool={Platform.OS === 'web' ? 0 : undefined}
+        onStartReached={place.settled ? () => loadMore(pages, true) : undefined}
+        onStartReachedThreshold={2}
+        onEndReached={() => loadMore(pages)}
+        onEndReachedThreshold={2}
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        keyboardShouldPersistTaps="handled"
+        ListFooterComponent={<MoreRows query={pages} />}
+        contentContainerStyle={{ paddingBottom: insets.bottom + space.md }}
+      />
+      {!place.atEnd && (news || place.farFromEnd) && (
+        <View style={[column, styles.corner, { bottom: insets.bottom + space.md }]}>
+          <JumpButton
+            news={news}
+            onPress={() => (waiting[0] ? chat.show({ id: waiting[0].id, as: 'new' }) : chat.showEnd())}
+          />
+        </View>
+      )}
+    </View>
+  )
+}
+
+function newMessages(count: number): string {
+  return `${count.toLocaleString()} new ${count === 1 ? 'message' : 'messages'}`
+}
+
+function JumpButton({ news, onPress }: { news: string | undefined; onPress: () => void }): ReactNode {
+  const styles = useStyles()
+  const shown = useSpring(1, 0)
+  return (
+    <Animated.View style={{ transform: [{ translateY: between(shown, space.md, 0) }] }}>
+      {news ? (
+        <Button variant="primary" icon={ArrowDown} label={news} onPress={onPress} style={styles.pill} />
+      ) : (
+        <Tappable aria-label="Go to the last message" feedback="fade" onPress={onPress} style={styles.disc}>
+          <Icon glyph={ArrowDown} tone="text" />
+        </Tappable>
+      )}
+    </Animated.View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1 },
+  corner: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  pill: {
+    minHeight: 36,
+    paddingHorizontal: space.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+    boxShadow: floatingShadow,
+  },
+  disc: {
+    alignSelf: 'center',
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.full,
+    backgroundColor: colors.raised,
+    boxShadow: floatingShadow,
+  },
+}))
