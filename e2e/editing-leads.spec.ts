@@ -139,7 +139,9 @@ test('check 11: offline, a lead can be read and not edited, and the app catches 
   account,
 }) => {
   const banner = crm.page.getByRole('status').filter({ hasText: 'Offline' })
-  await account.sendChat({ name: 'Dana Ruiz', email: 'dana@example.test', details: 'Roof repair' })
+  const lead = await account.sendChat({ name: 'Dana Ruiz', email: 'dana@example.test', details: 'Roof repair' })
+  // An unread lead's chat would be fetched ahead.
+  await account.api(account.owner, 'PUT', `/leads/${lead.id}/read`, {})
   await crm.open(account.owner)
   await expect(crm.row('Dana Ruiz')).toContainText(account.websites[0].label)
 
