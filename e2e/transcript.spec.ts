@@ -7,7 +7,11 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
 const LITERAL = '   a_b_c@example.test 20*30*2 <b>hi</b>\nsecond line'
 const LONG_URL = `https://photos.example.test/${'0123456789'.repeat(12)}`
 
-test('a chat reads in order and literally, and can be searched, copied and downloaded', async ({ crm, page, account }) => {
+test('a chat reads in order and literally, and can be searched, copied and downloaded', async ({
+  crm,
+  page,
+  account,
+}) => {
   const chat = new ChatPane(page)
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText())
   const at = (time: string) => `2025-03-12T${time}:00-05:00`
@@ -21,7 +25,11 @@ test('a chat reads in order and literally, and can be searched, copied and downl
       said('operator', 'Is it the Café roof?', at('10:03')),
       said('visitor', LITERAL, at('10:04')),
       said('visitor', 'مرحبا، السقف يسرّب 👍🏽', at('10:04')),
-      said('visitor', `The CAFE: ${LONG_URL} javascript:alert(1) ftp://files.example.test`, '2025-03-13T10:00:00-05:00'),
+      said(
+        'visitor',
+        `The CAFE: ${LONG_URL} javascript:alert(1) ftp://files.example.test`,
+        '2025-03-13T10:30:00-05:00',
+      ),
     ],
   })
   await crm.open(account.owner, `/leads/${lead.id}`)
@@ -154,7 +162,9 @@ test('live messages move only a reader who is at the end, and a chat reopens at 
   const chat = new ChatPane(page)
   const lead = await account.sendChat()
   const append = (count: number, from: number) => account.updateChat(lead.id, { messages: lines(count, from) })
-  await page.route('**/transcript?*', (route) => route.fulfill({ status: 403, json: { code: 'forbidden', message: 'Not now' } }))
+  await page.route('**/transcript?*', (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden', message: 'Not now' } }),
+  )
   await crm.open(account.owner, `/leads/${lead.id}`)
   await expect(crm.text('Not now')).toBeVisible()
   await page.unroute('**/transcript?*')
@@ -214,7 +224,10 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
   const hits = page.getByRole('region', { name: 'In chats and notes' }).getByRole('link')
   await expect(hits).toHaveCount(2)
   await expect.poll(() => crm.listed()).toEqual(['Tom Becker'])
-  await expect(hits.filter({ hasText: 'Wants two' })).toHaveAttribute('href', `/leads/${noted.id}?tab=activity&note=${note.id}`)
+  await expect(hits.filter({ hasText: 'Wants two' })).toHaveAttribute(
+    'href',
+    `/leads/${noted.id}?tab=activity&note=${note.id}`,
+  )
   await crm.expectAccessible()
   await hits.filter({ hasText: 'Dana Ruiz' }).getByText('skylight', { exact: true }).click()
   await expect(chat.pointed.getByText('The skylight by the Café leaks')).toBeInViewport({ ratio: 1 })
@@ -230,7 +243,9 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
     release()
     await expect(chat.line('Line 349')).toBeVisible()
     await expect(chat.line('Line 352')).toBeInViewport()
-    const numbers = (await chat.texts()).map((text) => Number(text.slice('Line '.length))).filter((n) => n > 345 && n < 355)
+    const numbers = (await chat.texts())
+      .map((text) => Number(text.slice('Line '.length)))
+      .filter((n) => n > 345 && n < 355)
     expect(numbers).toEqual([346, 347, 348, 349, 350, 351, 352, 353, 354])
   })
 
@@ -251,7 +266,12 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
   await crm.button('Copy whole chat').click()
   await expect(crm.text('Chat copied')).toBeVisible()
   const copied = await page.evaluate(() => navigator.clipboard.readText())
-  expect(copied.split('\n\n').slice(2).map((block) => block.split('\n')[1])).toEqual(messages.map(({ text }) => text))
+  expect(
+    copied
+      .split('\n\n')
+      .slice(2)
+      .map((block) => block.split('\n')[1]),
+  ).toEqual(messages.map(({ text }) => text))
 })
 
 test('unread leads and those due today can be read and searched offline without having been opened', async ({
@@ -268,10 +288,11 @@ test('unread leads and those due today can be read and searched offline without 
   await page.clock.setSystemTime('2090-03-12T09:00:00-05:00')
   await api(owner, 'POST', `/leads/${due.id}/tasks`, { title: 'Call back', due_at: '2090-03-12T20:00:00-05:00' })
   for (const { id } of [due, read]) await api(owner, 'PUT', `/leads/${id}/read`, {})
+  const fetched = (id: string) => chat.hasStored('fetched-ahead', `"${id}":`)
   await crm.open(owner)
-  await expect.poll(() => chat.hasStored(`${due.id}","mentions`)).toBe(true)
+  await expect.poll(() => fetched(due.id)).toBe(true)
   const unread = await chatOf('Omar Haddad')
-  await expect.poll(() => chat.hasStored(`${unread.id}","mentions`)).toBe(true)
+  await expect.poll(() => fetched(unread.id)).toBe(true)
   await crm.button('Dismiss alert').click()
   expect((await api(owner, 'GET', `/leads/${unread.id}`)).unread).toBe(true)
 
@@ -279,7 +300,7 @@ test('unread leads and those due today can be read and searched offline without 
   for (const name of ['Priya Nair', 'Omar Haddad']) {
     await crm.openLead(name)
     await expect(await crm.tab('Transcript')).toContainText(`${name} here`)
-    await expect(chat.detail('312-555-0142')).toBeVisible()
+    await expect(chat.detail('(312) 555-0142')).toBeVisible()
     await crm.button('Find in this chat').click()
     await crm.field('Find in this chat').fill('HERE')
     await expect(crm.text('1 of 1')).toBeVisible()

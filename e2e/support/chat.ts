@@ -63,9 +63,10 @@ export class ChatPane {
   }
 
   /** Whether the device has stored something whose name and value hold these texts. */
-  hasStored(name: string, value = '') {
+  hasStored(name: string, value: string) {
     return this.page.evaluate(
-      ([name, value]) => Object.entries(localStorage).some(([key, held]) => key.includes(name!) && held.includes(value)),
+      ([name, value]) =>
+        Object.entries(localStorage).some(([key, held]) => key.includes(name!) && held.includes(value)),
       [name, value],
     )
   }

@@ -22,7 +22,15 @@ test("a chat's details follow its messages in reading order, as more arrive", as
   expect(await mentions()).toEqual({
     items: [
       { message_id: 'a', sender: 'visitor', kind: 'when', start: 0, end: 6, date: '2027-03-15', time: null },
-      { message_id: 'a', sender: 'visitor', kind: 'phone', start: 11, end: 23, value: '+13125550142', formatted: '(312) 555-0142' },
+      {
+        message_id: 'a',
+        sender: 'visitor',
+        kind: 'phone',
+        start: 11,
+        end: 23,
+        value: '+13125550142',
+        formatted: '(312) 555-0142',
+      },
       { message_id: 'b', sender: 'visitor', kind: 'when', start: 0, end: 3, date: null, time: '14:00' },
       { message_id: 'c', sender: 'operator', kind: 'when', start: 5, end: 8, date: null, time: '15:00' },
     ],

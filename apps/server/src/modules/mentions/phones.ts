@@ -58,7 +58,15 @@ export function findPhones(text: string, country: string, question: Question | n
     const extension = EXTENSION.exec(after)
     const [number, suffix] = [diallable(typed, region, northAmerican), extension ? ` x${extension[1]}` : '']
     const end = span.end + (extension?.[0].length ?? 0)
-    return [{ kind: 'phone', start: span.start, end, value: number + suffix, formatted: readable(number, typed, region) + suffix }]
+    return [
+      {
+        kind: 'phone',
+        start: span.start,
+        end,
+        value: number + suffix,
+        formatted: readable(number, typed, region) + suffix,
+      },
+    ]
   })
 }
 
