@@ -48,7 +48,11 @@ export const newNote = z
   .refine(({ body, outcome }) => body || outcome, { error: EMPTY_NOTE, path: ['body'] })
 export type NewNote = z.infer<typeof newNote>
 
-export const notePatch = z.object({ body: noteBodyField.optional(), pinned: z.boolean('Use true or false').optional() })
+export const notePatch = z.object({
+  body: noteBodyField.optional(),
+  outcome: contactOutcome.optional(),
+  pinned: z.boolean('Use true or false').optional(),
+})
 export type NotePatch = z.infer<typeof notePatch>
 
 export const noteParams = z.object({ id: idField, note_id: idField })

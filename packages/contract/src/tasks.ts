@@ -30,10 +30,8 @@ export type Task = z.infer<typeof task>
 const REMIND_OFFSETS = [0, 15, 60, 1440]
 const OFFSET_MESSAGE = 'Remind 0, 15, 60 or 1440 minutes before'
 
-export const taskTitleField = requiredText('Title', LIMITS.taskTitleLength)
-
 const editableFields = z.object({
-  title: taskTitleField,
+  title: requiredText('Title', LIMITS.taskTitleLength),
   due_at: instantField,
   remind_offset_min: z
     .number(OFFSET_MESSAGE)

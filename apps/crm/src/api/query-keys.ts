@@ -19,14 +19,17 @@ export const keys = {
   lead: (leadId: string) => ['lead', leadId] as const,
   transcript: underLead('transcript'),
   mentions: underLead('mentions'),
-  leadEvents: underLead('events'),
   activity: underLead('activity'),
   notes: underLead('notes'),
   tasks: underLead('tasks'),
+  quotes: underLead('quotes'),
+  linkedEntry: underLead('linked'),
   attachments: underLead('attachments'),
   relatedLeads: underLead('related'),
 
   search: ['search'],
+  /** Among the searches, which are not kept for offline use. */
+  typedTime: (text: string) => ['search', { timeIn: text }] as const,
   reminders: ['reminders'],
   reminderLists: ['reminders', 'list'],
   agenda: ['reminders', 'agenda'],

@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react'
 import { create } from 'zustand'
+import { createQueue } from './turns'
 import { onUserStorageErased, userStorage } from './user-storage'
 
 export interface Draft<Value> {
@@ -23,7 +24,23 @@ async function load(name: string): Promise<void> {
 
 function keep(name: string, value: unknown): void {
   useDrafts.setState({ [name]: value })
-  void (value === null ? userStorage.remove(name) : userStorage.write(name, value))
+  void store(name, value)
+}
+
+function store(name: string, value: unknown): Promise<void> {
+  return value === null ? userStorage.remove(name) : userStorage.write(name, value)
+}
+
+const inTurn = createQueue()
+
+/** Changes part of a draft that has been read. Storage is edited too, not overwritten: another tab may have added to it. */
+export function editDraft<Value>(key: string, edit: (draft: Value | null) => Value | null): void {
+  const name = `draft/${key}`
+  const shown = useDrafts.getState()[name] as Value | null | undefined
+  // Its user has signed out since.
+  if (shown === undefined) return
+  useDrafts.setState({ [name]: edit(shown) })
+  void inTurn(async () => store(name, edit(await userStorage.read<Value>(name))))
 }
 
 /** Unsaved text (any JSON value) of the present user. It survives a restart and an expired session. */

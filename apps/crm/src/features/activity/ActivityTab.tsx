@@ -1,82 +1,124 @@
-import type { LeadEvent, LeadEventType } from '@leadcrm/contract/events'
+import type { ActivityKind } from '@leadcrm/contract/activity'
 import type { Lead } from '@leadcrm/contract/leads'
-import { FlashList } from '@shopify/flash-list'
-import { useInfiniteQuery } from '@tanstack/react-query'
-import CircleDot from 'lucide-react-native/icons/circle-dot'
-import Paperclip from 'lucide-react-native/icons/paperclip'
-import PenLine from 'lucide-react-native/icons/pen-line'
-import Plus from 'lucide-react-native/icons/plus'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useLocalSearchParams } from 'expo-router'
+import History from 'lucide-react-native/icons/history'
+import PhoneCall from 'lucide-react-native/icons/phone-call'
+import SquareCheck from 'lucide-react-native/icons/square-check'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { View } from 'react-native'
-import { listLeadEvents } from '@/api/generated'
-import { keys } from '@/api/query-keys'
 import { loadMore, MoreRows } from '@/components/common/MoreRows'
 import { QueryFallback } from '@/components/common/QueryFallback'
-import { type Glyph, Icon } from '@/components/ui/Icon'
-import { Txt } from '@/components/ui/Txt'
-import { byCursor, rowsOf } from '@/lib/paging'
-import { formatMoment } from '@/lib/time'
+import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
+import { ChipGroup } from '@/components/ui/Chip'
+import { BottomBar } from '@/components/ui/Page'
+import { EmptyState } from '@/components/ui/States'
+import { openSheet } from '@/features/follow-up/sheets'
 import { useNow } from '@/lib/use-now'
 import { size, space } from '@/theme/tokens'
-import { themedStyles } from '@/theme/use-theme'
+import { themedStyles, useWide } from '@/theme/use-theme'
+import type { LinkTarget } from './activity-queries'
+import { ActivityRow } from './ActivityRow'
+import { EntryMenu } from './EntryMenu'
+import type { Change } from './merge'
+import type { Row } from './rows'
+import { useActivity } from './use-activity'
 
-const EVENT_ICONS: Record<LeadEventType, Glyph> = {
-  created: Plus,
-  updated: PenLine,
-  status_changed: CircleDot,
-  note_added: StickyNote,
-  file_added: Paperclip,
+const FILTERS = [
+  { value: undefined, label: 'All' },
+  { value: 'note', label: 'Notes' },
+  { value: 'task', label: 'Tasks' },
+  { value: 'event', label: 'History' },
+] as const
+
+const EMPTY = {
+  note: { icon: StickyNote, message: 'No notes yet. Add what the team should know.' },
+  task: { icon: SquareCheck, message: 'No tasks yet. Add one, so that this lead has a next step.' },
+  event: { icon: History, message: 'Nothing has changed yet.' },
 }
 
 export function ActivityTab({ lead }: { lead: Lead }): ReactNode {
-  const styles = useStyles()
-  const now = useNow()
-  const query = useInfiniteQuery({
-    ...byCursor,
-    queryKey: keys.leadEvents(lead.id),
-    queryFn: ({ pageParam }) => listLeadEvents({ path: { id: lead.id }, query: { cursor: pageParam } }),
-  })
-  if (!query.data) return <QueryFallback query={query} />
+  const wide = useWide()
+  const { task, note } = useLocalSearchParams<{ task?: string; note?: string }>()
+  const target: LinkTarget | null = task ? { kind: 'task', id: task } : note ? { kind: 'note', id: note } : null
+  const add = (kind: 'note' | 'task' | 'contact', label: string, icon: typeof PhoneCall): ReactNode => (
+    <Button label={label} icon={icon} grow={!wide} onPress={() => openSheet({ kind, leadId: lead.id })} />
+  )
   return (
-    <FlashList
-      tabIndex={0}
-      data={rowsOf(query.data)}
-      keyExtractor={(event) => event.id}
-      renderItem={({ item }) => <Entry event={item} now={now} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => loadMore(query)}
-      ListHeaderComponent={
-        <Txt role="heading" aria-level={2} variant="secondary" weight="medium" tone="secondary">
-          History
-        </Txt>
-      }
-      ListFooterComponent={<MoreRows query={query} />}
-      contentContainerStyle={styles.history}
-    />
+    <>
+      <ActivityList key={`${lead.id} ${target?.id}`} lead={lead} target={target} />
+      <BottomBar>
+        {add('note', 'Add note', StickyNote)}
+        {add('task', 'Add task', SquareCheck)}
+        {add('contact', 'Log call', PhoneCall)}
+      </BottomBar>
+    </>
   )
 }
 
-function Entry({ event, now }: { event: LeadEvent; now: number }): ReactNode {
+function ActivityList({ lead, target }: { lead: Lead; target: LinkTarget | null }): ReactNode {
   const styles = useStyles()
+  const now = useNow()
+  const list = useRef<FlashListRef<Row>>(null)
+  const [only, setOnly] = useState<ActivityKind>()
+  const [menuFor, setMenuFor] = useState<Change | null>(null)
+  const [drawn, setDrawn] = useState(false)
+  const { rows, awaited, history, targetGone } = useActivity(lead.id, only, target)
+
+  const targetIndex = rows.findIndex(({ id }) => id === target?.id)
+  const reachable = drawn && targetIndex >= 0
+  const showTarget = useEffectEvent(() => list.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.2 }))
+  useEffect(() => {
+    if (reachable) void showTarget()
+  }, [reachable])
+
+  const filter = (kind: ActivityKind | undefined): void => {
+    setOnly(kind)
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }
+
   return (
-    <View style={styles.entry}>
-      <View style={styles.icon}>
-        <Icon glyph={EVENT_ICONS[event.type]} size={16} />
-      </View>
-      <View style={styles.words}>
-        <Txt selectable>{event.summary}</Txt>
-        <Txt variant="caption" tone="secondary">
-          {event.actor_name} · {formatMoment(event.created_at, now)}
-        </Txt>
-      </View>
+    <View style={styles.tab}>
+      <ChipGroup label="Show" choices={FILTERS} value={only} onChange={filter} style={styles.filters} />
+      {targetGone && <Banner title={`That ${target?.kind} has been deleted`} style={styles.notice} />}
+      {awaited ? (
+        <QueryFallback query={awaited} />
+      ) : (
+        <FlashList
+          ref={list}
+          tabIndex={0}
+          data={rows}
+          keyExtractor={(row) => row.id}
+          getItemType={(row) => (row.type === 'entry' ? row.entry.kind : `${row.type} row`)}
+          renderItem={({ item }) => (
+            <View style={styles.column}>
+              <ActivityRow row={item} lead={lead} now={now} highlighted={item.id === target?.id} onMenu={setMenuFor} />
+            </View>
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onLoad={() => setDrawn(true)}
+          onEndReached={() => loadMore(history)}
+          ListEmptyComponent={
+            history.data ? <EmptyState {...EMPTY[only ?? 'event']} /> : <QueryFallback query={history} />
+          }
+          ListFooterComponent={<MoreRows query={history} />}
+          contentContainerStyle={styles.rows}
+        />
+      )}
+      {menuFor && <EntryMenu of={menuFor} onClose={() => setMenuFor(null)} />}
     </View>
   )
 }
 
-const useStyles = themedStyles((_colors, wide) => ({
-  history: { paddingHorizontal: wide ? space.lg : space.md, paddingTop: space.md, paddingBottom: space.xl },
-  entry: { maxWidth: size.reading, flexDirection: 'row', gap: 12, paddingTop: space.md },
-  icon: { paddingTop: 2 },
-  words: { flex: 1, gap: 2 },
-}))
+const useStyles = themedStyles((_colors, wide) => {
+  const margin = wide ? space.lg : space.md
+  return {
+    tab: { flex: 1 },
+    filters: { paddingHorizontal: margin, paddingTop: space.xs },
+    notice: { marginHorizontal: margin },
+    rows: { paddingBottom: space.xl },
+    column: { maxWidth: size.reading + 2 * margin },
+  }
+})

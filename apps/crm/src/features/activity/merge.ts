@@ -50,7 +50,7 @@ export function historyWith(entries: ActivityEntry[], changes: Change[], only?: 
 }
 
 /** An open task has no place in the history. */
-export function entryFor({ kind, record }: Change): ActivityEntry | false {
+function entryFor({ kind, record }: Change): ActivityEntry | false {
   if (kind === 'note') return { kind, at: record.created_at, note: record }
   return record.done_at !== null && { kind, at: record.done_at, task: record }
 }

@@ -1,6 +1,7 @@
 import type { Lead } from '@leadcrm/contract/leads'
 import { openURL } from 'expo-linking'
 import { showToast } from '@/components/ui/Toast'
+import { askOnReturn } from '@/features/follow-up/contact-return'
 import { type Channel, contactLink } from './contact-links'
 
 const NO_APP: Record<Channel, string> = {
@@ -21,7 +22,7 @@ export function useContact(lead: Pick<Lead, 'id' | 'email' | 'phone'>): Contact 
     can: (channel) => contactLink(lead, channel) !== null,
     start: (channel, address) => {
       const link = contactLink(address ? { phone: address, email: address } : lead, channel)
-      if (link) openURL(link).catch(() => showToast(NO_APP[channel]))
+      if (link) askOnReturn(lead.id, channel, () => openURL(link)).catch(() => showToast(NO_APP[channel]))
     },
   }
 }

@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PageNotice } from '@/components/ui/Page'
 import { AlertHost } from '@/features/alerts/AlertHost'
+import { FollowUpHost } from '@/features/follow-up/FollowUpHost'
 import { LeadListScreen } from '@/features/leads/list/LeadListScreen'
 import { FetchAhead } from '@/features/transcript/fetch-ahead'
 import { radius, size, space } from '@/theme/tokens'
@@ -56,6 +57,7 @@ export function Shell(): ReactNode {
       </View>
       <AlertHost />
       <FetchAhead />
+      <FollowUpHost />
     </View>
   )
 }

@@ -114,13 +114,18 @@ export function undoPatch(before: Task, patch: TaskPatch): Promise<Task | null> 
 }
 
 /** Throws if refused. */
-export function editTask(task: Task, patch: TaskPatch, message: string): Promise<Task> {
+function editTask(task: Task, patch: TaskPatch, message: string): Promise<Task> {
   showToast(message, { label: 'Undo', onPress: () => void undoPatch(task, patch) })
   return patchTask(task, patch)
 }
 
 export function reopenTask(task: Task): Promise<Task | null> {
   return orSay('Task not reopened', editTask(task, { done: false }, 'Task reopened'))
+}
+
+export function rescheduleTask(task: Task, dueAt: string): Promise<Task | null> {
+  const message = `Now due ${formatMoment(dueAt, Date.now())}`
+  return orSay('Task not moved', editTask(task, { due_at: dueAt }, message))
 }
 
 export function snoozeTask(task: Task, until: string): Promise<Task | null> {

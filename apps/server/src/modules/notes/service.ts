@@ -91,16 +91,16 @@ export async function updateNote(
   caller: Caller,
   leadId: string,
   id: string,
-  { body, pinned }: NotePatch,
+  { body, outcome, pinned }: NotePatch,
 ): Promise<Note> {
   const links = await linksIn(caller.scope, body ?? '')
   return caller.write(async (change) => {
     const note = await requireNote(change, leadId, id)
-    if (body !== undefined && note.author_id !== caller.userId) {
+    if ((body ?? outcome) !== undefined && note.author_id !== caller.userId) {
       throw new Problem('forbidden', 'Only the author can edit a note')
     }
     const edit = body === undefined || body === note.body ? {} : { body, links, edited_at: change.now }
-    return revise(change, note, { ...edit, pinned: pinned ?? note.pinned })
+    return revise(change, note, { ...edit, outcome: outcome ?? note.outcome, pinned: pinned ?? note.pinned })
   })
 }
 
@@ -130,7 +130,7 @@ function requireAuthorOrOwner({ userId, role }: Caller, note: NoteRow, verb: str
 async function revise(
   change: Change,
   note: NoteRow,
-  columns: Partial<Pick<NoteRow, 'body' | 'links' | 'edited_at' | 'pinned' | 'deleted_at'>>,
+  columns: Partial<Pick<NoteRow, 'body' | 'links' | 'outcome' | 'edited_at' | 'pinned' | 'deleted_at'>>,
 ): Promise<Note> {
   await change.db.updateTable('notes').set(columns).where('seq', '=', note.seq).execute()
   change.emit(syncNotice(rooms.account(change.accountId), 'notes', note.lead_id))

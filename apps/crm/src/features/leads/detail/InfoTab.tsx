@@ -7,13 +7,13 @@ import { useMe } from '@/api/account-queries'
 import { useCanSave } from '@/api/connection'
 import { Button } from '@/components/ui/Button'
 import { Txt } from '@/components/ui/Txt'
+import { NextStepPanel } from '@/features/follow-up/NextStepPanel'
 import { formatMoney } from '@/lib/money'
 import { formatMoment } from '@/lib/time'
 import { useNow } from '@/lib/use-now'
 import { size, space } from '@/theme/tokens'
 import { useRoomy, useWide } from '@/theme/use-theme'
 import { useWebsiteLabels } from '../lead-queries'
-import { nextStep } from '../next-step'
 import { useContact } from '../use-contact'
 import { DeleteLead } from './DeleteLead'
 import { InfoRow, InfoSection } from './InfoParts'
@@ -29,7 +29,6 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
   const currency = useMe().data?.account.currency
   const website = useWebsiteLabels().get(lead.website_id)
   const contact = useContact(lead)
-  const step = nextStep(lead, now)
 
   /** A chat lead's phone and email are kept as the visitor typed them, usable or not. */
   const reachable = (channel: 'call' | 'email', value: string | null, flag: string): object =>
@@ -89,11 +88,9 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
           <Txt selectable>{lead.details}</Txt>
         </InfoSection>
       ) : null}
-      {step && (
-        <InfoSection title="Next step">
-          <Txt tone={step.tone === 'secondary' ? 'text' : step.tone}>{step.text}</Txt>
-        </InfoSection>
-      )}
+      <InfoSection title="Next step">
+        <NextStepPanel lead={lead} now={now} />
+      </InfoSection>
       <SameVisitor lead={lead} />
       <DeleteLead lead={lead} />
     </ScrollView>

@@ -53,7 +53,7 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
         spread={!wide}
         tabs={offered.map((value) => ({ value, label: TABS[value].label }))}
         value={tab}
-        onChange={(chosen) => router.setParams({ tab: chosen, message: undefined, task: undefined })}
+        onChange={(chosen) => router.setParams({ tab: chosen, message: undefined, task: undefined, note: undefined })}
         style={styles.tabs}
       />
       <View style={styles.columns}>

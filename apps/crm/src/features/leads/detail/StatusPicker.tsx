@@ -12,6 +12,7 @@ import { MenuRow } from '@/components/ui/MenuRow'
 import { Sheet } from '@/components/ui/Sheet'
 import { Tappable } from '@/components/ui/Tappable'
 import { showToast } from '@/components/ui/Toast'
+import { askAboutOpenTasks } from '@/features/follow-up/OpenTasksSheet'
 import { completionHaptic } from '@/theme/haptics'
 import { radius } from '@/theme/tokens'
 import { themedStyles } from '@/theme/use-theme'
@@ -26,6 +27,7 @@ export function StatusPicker({ lead }: { lead: Lead }): ReactNode {
     onSuccess: (saved) => {
       completionHaptic()
       showSavedLead(saved)
+      askAboutOpenTasks(saved)
     },
     onError: (problem) => {
       if (problem.lead) showSavedLead(problem.lead)

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react'
 import { type Control, useForm } from 'react-hook-form'
 import { ApiProblem, messageOf } from '@/api/problem'
 import { showToast } from '@/components/ui/Toast'
+import { askAboutOpenTasks } from '@/features/follow-up/OpenTasksSheet'
 import type { Draft } from '@/platform/drafts'
 import { showSavedLead } from '../lead-queries'
 import { checkValues, fieldsOf, type FormValues, typedChanges, valuesOf } from './form-values'
@@ -103,6 +104,7 @@ export function useLeadForm({ fresh, storage, currency, onSaved }: LeadFormOptio
     discard()
     showSavedLead(saved)
     if (onScreen) onSaved(saved)
+    if (saved.status !== basis.start.status) askAboutOpenTasks(saved)
   }
 
   const meetConflict = (present: Lead, values: FormValues): void => {

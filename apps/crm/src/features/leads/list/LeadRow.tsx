@@ -13,7 +13,7 @@ import { formatAge } from '@/lib/time'
 import { useSpring } from '@/theme/motion'
 import { radius, space } from '@/theme/tokens'
 import { themedStyles } from '@/theme/use-theme'
-import { nextStep } from '../next-step'
+import { contactWords, nextStep } from '../next-step'
 
 interface LeadRowProps {
   lead: Lead
@@ -57,9 +57,16 @@ export function LeadRow({ lead, website, now, open, pointed, onBlur }: LeadRowPr
             {formatAge(lead.updated_at, now)}
           </Txt>
         </View>
-        <Txt variant="secondary" tone="secondary" numberOfLines={1}>
-          {shorten(gist, 160).replace(/\s+/g, ' ')}
-        </Txt>
+        <View style={styles.line}>
+          <Txt variant="secondary" tone="secondary" numberOfLines={1} style={styles.grow}>
+            {shorten(gist, 160).replace(/\s+/g, ' ')}
+          </Txt>
+          {lead.next_task && lead.last_contact && (
+            <Txt variant="caption" tone="secondary" numberOfLines={1} style={styles.step}>
+              {contactWords(lead.last_contact)}
+            </Txt>
+          )}
+        </View>
         <View style={[styles.line, styles.last]}>
           <Icon glyph={chat ? MessageSquare : PenLine} size={12} label={chat ? 'Chat lead' : 'Manual lead'} />
           <Txt variant="caption" tone="secondary" numberOfLines={1} style={styles.grow}>

@@ -1,0 +1,32 @@
+import { type ReactNode, useEffect } from 'react'
+import { useLead } from '@/features/leads/lead-queries'
+import { NoteSheet } from '@/features/notes/NoteSheet'
+import { TaskSheet } from '@/features/tasks/TaskSheet'
+import { watchForReturn } from './contact-return'
+import { ContactSheet } from './ContactSheet'
+import { useLeadDrafts } from './drafts'
+import { OpenTasksSheet } from './OpenTasksSheet'
+import { type SheetRequest, useSheet } from './sheets'
+
+/** Mounted once, so that a sheet can open over any screen. */
+export function FollowUpHost(): ReactNode {
+  const { request, serial } = useSheet()
+  useEffect(() => watchForReturn(), [])
+  return request && <RequestedSheet key={serial} request={request} />
+}
+
+function RequestedSheet({ request }: { request: SheetRequest }): ReactNode {
+  const drafts = useLeadDrafts(request.leadId)
+  const lead = useLead(request.leadId).data
+  if (!drafts) return null
+  switch (request.kind) {
+    case 'note':
+      return <NoteSheet request={request} />
+    case 'task':
+      return <TaskSheet request={request} />
+    case 'contact':
+      return lead && <ContactSheet lead={lead} request={request} />
+    case 'open-tasks':
+      return lead && <OpenTasksSheet lead={lead} />
+  }
+}
