@@ -10,6 +10,7 @@ await runAll(
 )
 await runAll(
   [
+    { title: 'The packed release installs and runs', command: 'tsx scripts/try-package.ts' },
     {
       title: 'iOS and Android bundles',
       command: 'expo export --platform ios --platform android --output-dir .cache/native',

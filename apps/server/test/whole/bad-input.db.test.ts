@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import type { Reply } from '../client'
 import { serverForTests } from '../harness'
-import { furnishedFirm, goodRequest, type Operation, operationsOf, ownPath, storedFor, withQuery } from './operations'
+import { furnish, goodRequest, type Operation, operationsOf, ownPath, storedFor, withQuery } from './operations'
 
 const server = await serverForTests()
 const operations = (await operationsOf(server.anonymous)).filter(({ name }) => name !== 'signOut')
@@ -38,7 +38,7 @@ function expectRefusal({ status, body }: Reply, what: string) {
 }
 
 test('one awkward value in a good request never causes a 500, and a refusal stores nothing', async () => {
-  const firm = await furnishedFirm(server, 'plain')
+  const firm = await furnish(await server.team(), 'plain')
   const stored = () => storedFor(server.backend(), firm.account_id)
   const callerOf = ({ token }: Operation) => (token === 'intakeKey' ? firm.intake : firm.owner)
   let before = await stored()
@@ -78,7 +78,7 @@ test('one awkward value in a good request never causes a 500, and a refusal stor
 }, 300_000)
 
 test('a body that is broken, nested without end or too large is refused, and stores nothing', async () => {
-  const firm = await furnishedFirm(server, 'plain')
+  const firm = await furnish(await server.team(), 'plain')
   const before = await storedFor(server.backend(), firm.account_id)
   for (const operation of operations.filter(({ body, uploads }) => body || uploads)) {
     const forIntake = operation.token === 'intakeKey'

@@ -1,7 +1,17 @@
 import { expect, test } from 'vitest'
 import { clientOf, listenTo } from '../client'
 import { serverForTests } from '../harness'
-import { furnishedFirm, goodRequest, operationsOf, ownPath, pathsWith, storedFor, withQuery } from './operations'
+import {
+  furnish,
+  goodRequest,
+  inWorkableOrder,
+  operationsOf,
+  ownCall,
+  ownPath,
+  pathsWith,
+  storedFor,
+  withQuery,
+} from './operations'
 
 const server = await serverForTests()
 const operations = await operationsOf(server.anonymous)
@@ -18,7 +28,7 @@ test('only these routes need no token', () => {
 })
 
 test('every other route refuses no token, the wrong kind, a login with no membership and, where it must, a non-owner', async () => {
-  const firm = await furnishedFirm(server, SECRET)
+  const firm = await furnish(await server.team(), SECRET)
   const outsider = await server.signIn(firm.outsider)
   for (const operation of guarded) {
     const codeFor = async (token?: string) =>
@@ -36,7 +46,7 @@ test('every other route refuses no token, the wrong kind, a login with no member
 })
 
 test('a member of another account gets nothing from any route or socket, and changes nothing', async () => {
-  const [victim, stranger] = [await furnishedFirm(server, SECRET), await furnishedFirm(server, 'plain')]
+  const [victim, stranger] = [await furnish(await server.team(), SECRET), await furnish(await server.team(), 'plain')]
   const victimIds = Object.values(victim.ids)
   const heard = await stranger.owner.listen()
   const before = await storedFor(server.backend(), victim.account_id)
@@ -68,13 +78,8 @@ test('a member of another account gets nothing from any route or socket, and cha
   expect(await storedFor(server.backend(), victim.account_id)).toEqual(before)
 
   // The same requests do work for the account's own owner, so the refusals above were no accident.
-  const deletesLast = [...guarded].sort((a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE'))
-  for (const operation of deletesLast) {
-    const { query, body } = goodRequest(operation, victim)
-    const { version } = (await victim.owner.get(`/leads/${victim.ids.chat}`)).body
-    const caller = operation.token === 'intakeKey' ? victim.intake : victim.owner
-    const current = body && 'version' in body ? { ...body, version } : body
-    const reply = await caller.send(operation.method, withQuery(ownPath(operation, victim), query), current)
+  for (const operation of inWorkableOrder(guarded)) {
+    const reply = await (await ownCall(operation, victim))()
     expect(reply.status, `${operation.name}: ${reply.body.message}`).toBeLessThan(300)
   }
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
 import type { Backend } from '../../src/core/backend'
 import type { Client } from '../client'
-import type { serverForTests } from '../harness'
 
 export interface Operation {
   name: string
@@ -40,23 +39,34 @@ export function textFile(content = 'A quote') {
   return form
 }
 
-export type Firm = Awaited<ReturnType<typeof furnishedFirm>>
+interface Furnishable {
+  owner: Client
+  intake: Client
+  websites: { id: string }[]
+}
 
-/** An account with one of everything, all bearing `word`. */
-export async function furnishedFirm(server: Awaited<ReturnType<typeof serverForTests>>, word: string) {
-  const team = await server.team()
-  const { owner, websites } = team
+export type Firm = Awaited<ReturnType<typeof furnish>>
+
+/** Gives the team's account one of everything, all bearing `word`. */
+export async function furnish<Team extends Furnishable>(team: Team, word: string) {
+  const { owner, intake } = team
+  const website_id = team.websites[0]!.id
   const message = {
     id: `${word}-1`,
     sender: 'visitor',
     text: `${word} tomorrow at 2pm`,
     sent_at: '2027-01-11T10:00:00Z',
   }
-  const chat = await team.chat({ name: word, email: 'same@example.test', messages: [message] })
+  const { body: chat } = await intake.post('/intake/leads', {
+    name: word,
+    email: 'same@example.test',
+    website_id,
+    messages: [message],
+  })
   const created = async (path: string, body: object): Promise<string> => (await owner.post(path, body)).body.id
   const ids = {
     chat: chat.id as string,
-    manual: await created('/leads', { name: word, email: 'same@example.test', website_id: websites[0].id }),
+    manual: await created('/leads', { name: word, email: 'same@example.test', website_id }),
     note: await created(`/leads/${chat.id}/notes`, { body: word }),
     task: await created(`/leads/${chat.id}/tasks`, {
       title: word,
@@ -64,7 +74,7 @@ export async function furnishedFirm(server: Awaited<ReturnType<typeof serverForT
       remind_offset_min: 0,
     }),
     file: await created(`/leads/${chat.id}/attachments`, textFile(word)),
-    website: websites[0].id,
+    website: website_id,
     user: (await owner.post('/members', { name: word, email: `${randomUUID()}@example.test` })).body.user_id as string,
   }
   return { ...team, word, message, ids }
@@ -95,7 +105,7 @@ export function goodValues({ ids, word, message }: Firm): Record<string, unknown
   return {
     name: 'Sam',
     email: `${ids.chat.slice(0, 8)}@example.test`,
-    domain: 'new.example.test',
+    domain: `${ids.chat.slice(0, 8)}.example.test`,
     title: 'Call',
     body: 'Rang',
     text: 'tomorrow at 2pm',
@@ -128,6 +138,23 @@ export function goodRequest({ query, body, uploads }: Operation, firm: Firm) {
 
 export function withQuery(path: string, query: Record<string, unknown>): string {
   return `${path}?${new URLSearchParams(query as Record<string, string>)}`
+}
+
+/** Puts deletes last, so that each good request finds its record. */
+export function inWorkableOrder(operations: Operation[]): Operation[] {
+  const rank = ({ method }: Operation) => ['GET', 'PATCH', 'PUT', 'POST', 'DELETE'].indexOf(method)
+  return operations.toSorted((a, b) => rank(a) - rank(b))
+}
+
+/** Prepares the good request of the firm's own owner or chat service. Call the result to send it. */
+export async function ownCall(operation: Operation, firm: Firm) {
+  const { query, body } = goodRequest(operation, firm)
+  const versioned = body && 'version' in body
+  const current = versioned
+    ? { ...body, version: (await firm.owner.get(`/leads/${firm.ids.chat}`)).body.version }
+    : body
+  const caller = operation.token === 'intakeKey' ? firm.intake : firm.owner
+  return () => caller.send(operation.method, withQuery(ownPath(operation, firm), query), current)
 }
 
 const FIRMS_DATA = 'memberships websites leads messages lead_events read_marks notes tasks attachments pushes'.split(
