@@ -113,6 +113,8 @@ export function goodValues({ ids, word, message }: Firm): Record<string, unknown
     days: 30,
     version: 1,
     due_at: '2099-01-02T00:00:00Z',
+    due_from: '2099-01-01T00:00:00Z',
+    due_before: '2099-01-02T00:00:00Z',
     token: 'a-token',
     password: 'long enough',
     platform: 'local',
