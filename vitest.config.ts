@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 import { findPostgres } from './apps/server/test/postgres.ts'
 
@@ -12,11 +13,13 @@ const ON_EACH_DATABASE = 'apps/server/**/*.db.test.ts'
 const ON_POSTGRES = 'apps/server/**/*.postgres.test.ts'
 const shared = { testTimeout: 60_000, hookTimeout: 60_000, expect: { poll: { timeout: 20_000 } }, isolate: false }
 
+const APP_SOURCE = fileURLToPath(new URL('apps/crm/src', import.meta.url))
+
 export default defineConfig({
   test: {
     globalSetup: 'apps/server/test/build-setup.ts',
     projects: [
-      { test: { name: 'app', include: ['apps/crm/src/**/*.test.ts'] } },
+      { resolve: { alias: { '@': APP_SOURCE } }, test: { name: 'app', include: ['apps/crm/src/**/*.test.ts'] } },
       {
         test: {
           ...shared,

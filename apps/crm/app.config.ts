@@ -8,9 +8,16 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.leadcrm', supportsTablet: true },
-  android: { package: 'app.leadcrm' },
+  // Without the permission, Android 12 and later can ring a reminder an hour late. expo-notifications does not declare it.
+  android: { package: 'app.leadcrm', permissions: ['android.permission.SCHEDULE_EXACT_ALARM'] },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  plugins: [['expo-router', { sitemap: false }], 'expo-font', 'expo-secure-store', 'expo-notifications'],
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    'expo-secure-store',
+    'expo-notifications',
+    'expo-background-task',
+  ],
   experiments: { reactCompiler: true, typedRoutes: true },
   extra: { backendUrl: process.env.BACKEND_URL },
 }

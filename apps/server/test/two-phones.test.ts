@@ -4,13 +4,8 @@ import { MOST_ARMED, ringKey } from '@leadcrm/contract/reminders'
 import { localNotificationId } from '@leadcrm/contract/tasks'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import {
-  type Kept,
-  type Phone,
-  type ReminderNotice,
-  ringPushed,
-  syncPhone,
-} from '../../crm/src/features/reminders/arming'
+import { type Kept, type Phone, ringPushed, syncPhone } from '../../crm/src/features/reminders/arming'
+import type { ReminderNotice } from '../../crm/src/platform/reminder-scheduler.types'
 import { MINUTE, SECOND } from '../src/core/time'
 import { toPush } from '../src/modules/pushes/queue'
 import { ringDue } from '../src/modules/reminders/ringing'

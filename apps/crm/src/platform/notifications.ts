@@ -54,6 +54,8 @@ export const notifications: DeviceNotifications = {
       () => false,
     ),
 
+  dismiss: (key) => Notifications.dismissNotificationAsync(key),
+
   async clear() {
     Notifications.clearLastNotificationResponse()
     await Notifications.dismissAllNotificationsAsync()

@@ -35,6 +35,8 @@ export interface DeviceNotifications {
   openSettings: (() => void) | null
   /** False if the system could not show it. */
   show: (notice: SystemNotice) => Promise<boolean>
+  /** Removes the notice with this key, if it is shown. */
+  dismiss: (key: string) => Promise<void>
   /** Removes what is shown, and forgets a tap that nobody has handled. */
   clear: () => Promise<void>
   /** Null where Apple's or Google's push service cannot reach this app. */

@@ -45,6 +45,8 @@ export const notifications: DeviceNotifications = {
     }
   },
 
+  dismiss: async (key) => shown.get(key)?.close(),
+
   async clear() {
     waitingTap = undefined
     shown.forEach((notification) => notification.close())

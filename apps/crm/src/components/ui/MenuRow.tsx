@@ -8,6 +8,8 @@ import { Txt } from './Txt'
 
 interface MenuRowProps extends Omit<TappableProps, 'children' | 'style'> {
   label: string
+  /** Quiet words at the end of the row. */
+  detail?: string
   icon?: Glyph
   /** The icon's colour; `danger` colours the label too. */
   tone?: Tone
@@ -16,7 +18,7 @@ interface MenuRowProps extends Omit<TappableProps, 'children' | 'style'> {
 }
 
 /** An action or a choice in a sheet. */
-export function MenuRow({ label, icon, tone, checked, ...tappable }: MenuRowProps): ReactNode {
+export function MenuRow({ label, detail, icon, tone, checked, ...tappable }: MenuRowProps): ReactNode {
   return (
     <Tappable
       role={checked === undefined ? 'button' : 'radio'}
@@ -30,6 +32,11 @@ export function MenuRow({ label, icon, tone, checked, ...tappable }: MenuRowProp
       <Txt tone={tone === 'danger' ? tone : 'text'} weight={checked ? 'medium' : 'regular'} style={styles.label}>
         {label}
       </Txt>
+      {detail ? (
+        <Txt variant="secondary" tone="secondary" tabular>
+          {detail}
+        </Txt>
+      ) : null}
       {checked && <Icon glyph={Check} tone="text" />}
     </Tappable>
   )

@@ -16,13 +16,17 @@ interface Contact {
   start: (channel: Channel, address?: string) => void
 }
 
+type Reachable = Pick<Lead, 'id' | 'email' | 'phone'>
+
 /** Every call, text and email to a lead starts here. */
-export function useContact(lead: Pick<Lead, 'id' | 'email' | 'phone'>): Contact {
+export function startContact(lead: Reachable, channel: Channel, address?: string): void {
+  const link = contactLink(address ? { phone: address, email: address } : lead, channel)
+  if (link) askOnReturn(lead.id, channel, () => openURL(link)).catch(() => showToast(NO_APP[channel]))
+}
+
+export function useContact(lead: Reachable): Contact {
   return {
     can: (channel) => contactLink(lead, channel) !== null,
-    start: (channel, address) => {
-      const link = contactLink(address ? { phone: address, email: address } : lead, channel)
-      if (link) askOnReturn(lead.id, channel, () => openURL(link)).catch(() => showToast(NO_APP[channel]))
-    },
+    start: (channel, address) => startContact(lead, channel, address),
   }
 }

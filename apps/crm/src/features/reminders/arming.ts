@@ -7,24 +7,8 @@ import {
   ringOfKey,
   sameRings,
 } from '@leadcrm/contract/reminders'
-import { type DeviceNotice, NO_RINGS, planReminders, remembering, type RingMemory } from './planner'
-
-export interface ReminderNotice extends Ring {
-  lead_id: string
-  title: string
-  body: string
-}
-
-/** The system's notifications, as far as reminders need them. Each task has at most one waiting. */
-export interface Scheduler {
-  allowed: () => Promise<boolean>
-  pending: () => Promise<DeviceNotice[]>
-  shown: () => Promise<DeviceNotice[]>
-  schedule: (notice: ReminderNotice) => Promise<void>
-  show: (notice: ReminderNotice) => Promise<void>
-  cancel: (id: string) => Promise<void>
-  dismiss: (id: string) => Promise<void>
-}
+import type { ReminderNotice, Scheduler } from '../../platform/reminder-scheduler.types'
+import { NO_RINGS, planReminders, remembering, type RingMemory } from './planner'
 
 /** Survives a restart. The agenda is kept so that the phone can refill with no network. */
 export interface Kept {

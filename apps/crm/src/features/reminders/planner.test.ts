@@ -1,6 +1,7 @@
 import { type AgendaItem, reminderWords, ringKey } from '@leadcrm/contract/reminders'
 import { expect, test } from 'vitest'
-import { type DeviceNotice, type DeviceState, NO_RINGS, planReminders } from './planner'
+import type { DeviceNotice } from '@/platform/reminder-scheduler.types'
+import { type DeviceState, NO_RINGS, planReminders } from './planner'
 
 const NOW = Date.parse('2027-03-12T15:00:00Z')
 const MINUTE = 60_000

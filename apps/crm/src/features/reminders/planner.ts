@@ -7,22 +7,13 @@ import {
   ringKey,
   ringOfKey,
 } from '@leadcrm/contract/reminders'
+import type { DeviceNotice } from '../../platform/reminder-scheduler.types'
 
 /** iOS drops the milliseconds and refuses a time that has passed, so anything nearer is left to the server's push. */
 const TOO_NEAR_MS = 2000
 /** Android holds an alarm back without the exact-alarm permission, and lists one that a force stop has killed. */
 const TOO_LATE_MS = 5000
 const REMEMBERED_RINGS = 500
-
-/** A reminder's notification on this phone, waiting or shown. */
-export interface DeviceNotice {
-  id: string
-  task_id: string
-  /** Android tells us nothing but the task of a push that it showed by itself. */
-  remind_at: string | null
-  title: string
-  body: string
-}
 
 /** What a phone keeps between syncs, as ring keys. */
 export interface RingMemory {

@@ -8,6 +8,7 @@ import { messageOf } from '@/api/problem'
 import { keys } from '@/api/query-keys'
 import { showToast } from '@/components/ui/Toast'
 import { AlertStatus } from '@/features/alerts/AlertStatus'
+import { ReminderSettings } from '@/features/reminders/ReminderSettings'
 import { signOut } from '@/features/session/session'
 import { SettingsBody } from './SettingsBody'
 
@@ -36,7 +37,12 @@ export function SettingsScreen(): ReactNode {
     <SettingsBody
       me={{ ...me, membership: Object.assign({}, me.membership, ...unsaved) }}
       canSave={canSave}
-      alertStatus={<AlertStatus />}
+      alertStatus={
+        <>
+          <AlertStatus />
+          <ReminderSettings />
+        </>
+      }
       onChange={change.mutate}
       onSignOut={() => void signOut()}
     />

@@ -7,11 +7,20 @@ import { AlertHost } from '@/features/alerts/AlertHost'
 import { FollowUpHost } from '@/features/follow-up/FollowUpHost'
 import { LeadListScreen } from '@/features/leads/list/LeadListScreen'
 import { FetchAhead } from '@/features/transcript/fetch-ahead'
+import { ReminderHost } from '@/features/reminders/ReminderHost'
+import { RingBanner } from '@/features/reminders/RingBanner'
 import { radius, size, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
 import { OfflineStrip } from './OfflineStrip'
 import { Scene } from './Scene'
 import { Sidebar } from './Sidebar'
+
+const NOTICES = (
+  <>
+    <OfflineStrip />
+    <RingBanner />
+  </>
+)
 
 /** The signed-in app. Its navigator keeps its place in the tree at every width, so resizing loses nothing. */
 export function Shell(): ReactNode {
@@ -35,14 +44,14 @@ export function Shell(): ReactNode {
     >
       {wide && <Sidebar />}
       <View role="main" style={[styles.main, wide && styles.card]}>
-        {wide && <OfflineStrip />}
+        {wide && NOTICES}
         <View style={styles.panes}>
           {wide && inLeads && (
             <View style={styles.list}>
               <LeadListScreen openId={id} />
             </View>
           )}
-          <PageNotice value={wide ? null : <OfflineStrip />}>
+          <PageNotice value={wide ? null : NOTICES}>
             <Stack
               screenOptions={{
                 headerShown: false,
@@ -55,6 +64,7 @@ export function Shell(): ReactNode {
           </PageNotice>
         </View>
       </View>
+      <ReminderHost />
       <AlertHost />
       <FetchAhead />
       <FollowUpHost />

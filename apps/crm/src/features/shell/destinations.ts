@@ -10,6 +10,7 @@ import { Platform } from 'react-native'
 import { useMe, useUnreadCounts } from '@/api/account-queries'
 import type { Glyph } from '@/components/ui/Icon'
 import type { TappableProps } from '@/components/ui/Tappable'
+import { useRungCount } from '@/features/reminders/agenda'
 
 export interface Destination {
   path: '/leads' | '/reminders' | '/reports' | '/inbox' | '/account' | '/settings'
@@ -27,13 +28,14 @@ function badge(count: number | undefined, says: string, urgent: boolean = false)
 /** The places in the tab bar and the sidebar. Only the sidebar has room for Account. */
 export function useDestinations(bar: 'tabs' | 'sidebar'): Destination[] {
   const unread = useUnreadCounts().data
+  const rung = useRungCount()
   const owner = useMe().data?.membership.role === 'owner'
   const pathname = usePathname()
   const withAccount = bar === 'sidebar' && owner && Platform.OS === 'web'
 
   const places: Omit<Destination, 'current'>[] = [
     { path: '/leads', label: 'Leads', icon: Users, badge: badge(unread?.leads, 'unread') },
-    { path: '/reminders', label: 'Reminders', icon: Bell },
+    { path: '/reminders', label: 'Reminders', icon: Bell, badge: badge(rung, 'due', true) },
     { path: '/reports', label: 'Reports', icon: ChartLine },
     { path: '/inbox', label: 'Inbox', icon: Inbox, badge: badge(unread?.events, 'unread') },
     { path: '/account', label: 'Account', icon: Building },

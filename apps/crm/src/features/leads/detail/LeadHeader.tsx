@@ -7,6 +7,7 @@ import { View } from 'react-native'
 import { BackButton } from '@/components/common/BackButton'
 import { Button } from '@/components/ui/Button'
 import { Txt } from '@/components/ui/Txt'
+import { RemindMe } from '@/features/reminders/RemindMe'
 import { useNow } from '@/lib/use-now'
 import { space } from '@/theme/tokens'
 import { themedStyles, useRoomy, useWide } from '@/theme/use-theme'
@@ -59,6 +60,7 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactNode {
             onPress={() => contact.start(channel)}
           />
         ))}
+        <RemindMe lead={lead} />
       </View>
     </View>
   )
