@@ -1,12 +1,14 @@
 import { expect, test } from './support/fixtures'
 
-test('check 4: a status change shows on the badge and in the history, for a lead with no name too', async ({
+test('check 4: a status change shows on the badge, in the history and in Reports, for a lead with no name too', async ({
   crm,
   page,
   account,
 }) => {
   await account.sendChat({ name: undefined, email: undefined, phone: 'call after 5' })
-  await crm.open(account.owner)
+  await crm.open(account.owner, '/reports')
+  await expect(crm.tile('Qualified: 0')).toBeVisible()
+  await crm.goTo('Leads')
   await crm.openLead('Website visitor')
 
   await crm.button('Status: New').click()
@@ -18,6 +20,8 @@ test('check 4: a status change shows on the badge and in the history, for a lead
   await crm.backToList()
   await expect(crm.row('Website visitor')).toContainText('Qualified')
   await expect(crm.row('Website visitor')).not.toContainText('Waiting')
+  await crm.goTo('Reports')
+  await expect(crm.tile('Qualified: 1')).toBeVisible()
 })
 
 test('check 5: a name alone is refused, and what was typed is never lost without a question', async ({

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures'
 
-test("check 12: a website's chip shows only its leads, together with status and search", async ({
+test("check 12: a website's chip narrows Leads and Reports alike, together with status and search", async ({
   crm,
   page,
   account,
@@ -18,10 +18,11 @@ test("check 12: a website's chip shows only its leads, together with status and 
   await page.getByRole('tab', { name: 'Qualified' }).click()
   await expectListed(['Tom Becker'])
 
-  await test.step('the filter is kept through a lead and another tab', async () => {
+  await test.step('the filter is kept through a lead, and Reports match it', async () => {
     await crm.openLead('Tom Becker')
     await crm.backToList()
-    await crm.goTo('Settings')
+    await crm.goTo('Reports')
+    for (const tile of ['New leads: 2', 'Chat leads: 1', 'Manual leads: 1']) await expect(crm.tile(tile)).toBeVisible()
     await crm.goTo('Leads')
     await expect(page.getByRole('radio', { name: gutters.label })).toBeChecked()
     await expectListed(['Tom Becker'])

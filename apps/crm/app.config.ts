@@ -17,6 +17,14 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-notifications',
     'expo-background-task',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos to keep with a lead.',
+        cameraPermission: 'Take photos to keep with a lead.',
+        microphonePermission: false,
+      },
+    ],
   ],
   experiments: { reactCompiler: true, typedRoutes: true },
   extra: { backendUrl: process.env.BACKEND_URL },

@@ -79,6 +79,11 @@ export class Crm {
     if (!this.wide) await this.button('Back').click()
   }
 
+  /** A tile in Reports, by its name and figure: `tile('Qualified: 1')`. */
+  tile(name: string) {
+    return this.page.getByRole('group', { name, exact: true })
+  }
+
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page }).options({ resultTypes: ['violations'] }).analyze()
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -1,6 +1,5 @@
 import { z } from 'zod'
 import { idField } from './fields'
-import { leadStatus } from './leads'
 
 export const REPORT_PERIODS = ['7', '30', '90'] as const
 export type ReportPeriod = (typeof REPORT_PERIODS)[number]
@@ -27,7 +26,13 @@ export const report = z.object({
   /** Closed over new leads, as a percentage to one decimal. Null with no new leads. */
   conversion: z.number().nullable(),
   per_day: z.array(z.object({ date: z.string(), count: z.number() })),
-  by_status: z.record(leadStatus, z.number()),
+  by_status: z.object({
+    new: z.number(),
+    prospecting: z.number(),
+    qualified: z.number(),
+    closed: z.number(),
+    lost: z.number(),
+  }),
   /** The zone whose calendar days these are. */
   timezone: z.string(),
 })

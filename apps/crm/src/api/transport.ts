@@ -8,7 +8,7 @@ const trouble = createListeners()
 /** A request got no answer, or the server failed. */
 export const onServerTrouble = trouble.add
 
-function noAnswer(timedOut: boolean): ApiProblem {
+export function noAnswer(timedOut: boolean): ApiProblem {
   return timedOut
     ? new ApiProblem(0, { code: 'timeout', message: 'The server took too long to answer. Try again.' })
     : new ApiProblem(0, { code: 'network', message: 'Can’t reach the server. Check your connection and try again.' })

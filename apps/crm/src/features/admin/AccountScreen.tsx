@@ -1,12 +1,19 @@
-import Building from 'lucide-react-native/icons/building-2'
+import { Redirect } from 'expo-router'
 import type { ReactNode } from 'react'
+import { useCanAdminister, useMe } from '@/api/account-queries'
 import { Page } from '@/components/ui/Page'
-import { EmptyState } from '@/components/ui/States'
+import { BusinessSection } from './BusinessSection'
+import { MembersSection } from './MembersSection'
+import { WebsitesSection } from './WebsitesSection'
 
 export function AccountScreen(): ReactNode {
+  const { data: me } = useMe()
+  if (!useCanAdminister() || !me) return <Redirect href="/settings" />
   return (
-    <Page title="Account">
-      <EmptyState icon={Building} message="Account settings are not available yet." />
+    <Page title="Account" scroll>
+      <BusinessSection account={me.account} />
+      <WebsitesSection />
+      <MembersSection myId={me.user.id} />
     </Page>
   )
 }

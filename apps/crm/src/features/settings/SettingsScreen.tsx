@@ -1,7 +1,7 @@
 import type { Me, MePatch } from '@leadcrm/contract/accounts'
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { useMe } from '@/api/account-queries'
+import { useCanAdminister, useMe } from '@/api/account-queries'
 import { useCanSave } from '@/api/connection'
 import { updateMe } from '@/api/generated'
 import { messageOf } from '@/api/problem'
@@ -16,6 +16,7 @@ export function SettingsScreen(): ReactNode {
   const queryClient = useQueryClient()
   const { data: me } = useMe()
   const canSave = useCanSave()
+  const canAdminister = useCanAdminister()
   const change = useMutation({
     mutationKey: keys.me,
     // One after another, so that the last flip wins.
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactNode {
           <ReminderSettings />
         </>
       }
+      canAdminister={canAdminister}
       onChange={change.mutate}
       onSignOut={() => void signOut()}
     />

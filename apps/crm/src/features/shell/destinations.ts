@@ -7,7 +7,7 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import Settings from 'lucide-react-native/icons/settings'
 import Users from 'lucide-react-native/icons/users'
 import { Platform } from 'react-native'
-import { useMe, useUnreadCounts } from '@/api/account-queries'
+import { useCanAdminister, useUnreadCounts } from '@/api/account-queries'
 import type { Glyph } from '@/components/ui/Icon'
 import type { TappableProps } from '@/components/ui/Tappable'
 import { useRungCount } from '@/features/reminders/agenda'
@@ -29,9 +29,8 @@ function badge(count: number | undefined, says: string, urgent: boolean = false)
 export function useDestinations(bar: 'tabs' | 'sidebar'): Destination[] {
   const unread = useUnreadCounts().data
   const rung = useRungCount()
-  const owner = useMe().data?.membership.role === 'owner'
   const pathname = usePathname()
-  const withAccount = bar === 'sidebar' && owner && Platform.OS === 'web'
+  const withAccount = useCanAdminister() && bar === 'sidebar'
 
   const places: Omit<Destination, 'current'>[] = [
     { path: '/leads', label: 'Leads', icon: Users, badge: badge(unread?.leads, 'unread') },

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useCanSave } from '@/api/connection'
 import { loadMore, MoreRows } from '@/components/common/MoreRows'
 import { QueryFallback } from '@/components/common/QueryFallback'
@@ -16,6 +16,7 @@ import { rowsOf } from '@/lib/paging'
 import { floatingShadow, radius, space } from '@/theme/tokens'
 import { useWide } from '@/theme/use-theme'
 import { useLeadList } from '../lead-queries'
+import { ExportButton } from './ExportButton'
 import { LeadRows } from './LeadRows'
 import { clearLeadFilter, useLeadFilter } from './list-filter'
 import { ListFilters } from './ListFilters'
@@ -55,7 +56,16 @@ export function LeadListScreen({ openId, behind }: LeadListScreenProps): ReactNo
   )
 
   return (
-    <Page title="Leads" narrow actions={wide && addLead}>
+    <Page
+      title="Leads"
+      narrow
+      actions={
+        <>
+          {Platform.OS === 'web' && <ExportButton filter={filter} />}
+          {wide && addLead}
+        </>
+      }
+    >
       <ListFilters hotkeys={!behind} />
       <View style={styles.rows}>
         {loaded ? (

@@ -3,16 +3,14 @@ import { shorten } from '@leadcrm/contract/text'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import { type ReactNode, useEffect, useRef } from 'react'
-import { Animated, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { leadHref } from '@/components/common/lead-links'
 import { StatusBadge } from '@/components/common/StatusBadge'
+import { UnreadRow } from '@/components/common/UnreadRow'
 import { Icon } from '@/components/ui/Icon'
-import { Tappable } from '@/components/ui/Tappable'
 import { Txt } from '@/components/ui/Txt'
 import { formatAge } from '@/lib/time'
-import { useSpring } from '@/theme/motion'
-import { radius, space } from '@/theme/tokens'
-import { themedStyles } from '@/theme/use-theme'
+import { space } from '@/theme/tokens'
 import { contactWords, nextStep } from '../next-step'
 
 interface LeadRowProps {
@@ -27,7 +25,6 @@ interface LeadRowProps {
 }
 
 export function LeadRow({ lead, website, now, open, pointed, onBlur }: LeadRowProps): ReactNode {
-  const styles = useStyles()
   const link = useRef<View>(null)
   const step = nextStep(lead, now)
   const gist = lead.details ?? lead.company ?? lead.email ?? lead.phone ?? 'No details'
@@ -37,67 +34,52 @@ export function LeadRow({ lead, website, now, open, pointed, onBlur }: LeadRowPr
   }, [pointed, lead.id])
 
   return (
-    <Tappable
+    <UnreadRow
       ref={link}
       testID="lead-row"
       href={leadHref(lead.id)}
-      aria-current={open || undefined}
-      feedback={open ? 'none' : 'row'}
+      unread={lead.unread}
+      open={open}
       onBlur={() => onBlur(lead.id)}
-      style={[styles.row, open && styles.open]}
     >
-      <View style={styles.gutter}>{lead.unread && <UnreadDot />}</View>
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Txt weight={lead.unread ? 'semibold' : 'medium'} numberOfLines={1} style={styles.grow}>
-            {lead.name}
-          </Txt>
-          <StatusBadge status={lead.status} />
-          <Txt variant="caption" tone="secondary" tabular style={styles.age}>
-            {formatAge(lead.updated_at, now)}
-          </Txt>
-        </View>
-        <View style={styles.line}>
-          <Txt variant="secondary" tone="secondary" numberOfLines={1} style={styles.grow}>
-            {shorten(gist, 160).replace(/\s+/g, ' ')}
-          </Txt>
-          {lead.next_task && lead.last_contact && (
-            <Txt variant="caption" tone="secondary" numberOfLines={1} style={styles.step}>
-              {contactWords(lead.last_contact)}
-            </Txt>
-          )}
-        </View>
-        <View style={[styles.line, styles.last]}>
-          <Icon glyph={chat ? MessageSquare : PenLine} size={12} label={chat ? 'Chat lead' : 'Manual lead'} />
-          <Txt variant="caption" tone="secondary" numberOfLines={1} style={styles.grow}>
-            {website}
-          </Txt>
-          {step && (
-            <Txt variant="caption" tone={step.tone} tabular numberOfLines={1} style={styles.step}>
-              {step.text}
-            </Txt>
-          )}
-        </View>
+      <View style={styles.line}>
+        <Txt weight={lead.unread ? 'semibold' : 'medium'} numberOfLines={1} style={styles.grow}>
+          {lead.name}
+        </Txt>
+        <StatusBadge status={lead.status} />
+        <Txt variant="caption" tone="secondary" tabular style={styles.age}>
+          {formatAge(lead.updated_at, now)}
+        </Txt>
       </View>
-    </Tappable>
+      <View style={styles.line}>
+        <Txt variant="secondary" tone="secondary" numberOfLines={1} style={styles.grow}>
+          {shorten(gist, 160).replace(/\s+/g, ' ')}
+        </Txt>
+        {lead.next_task && lead.last_contact && (
+          <Txt variant="caption" tone="secondary" numberOfLines={1} style={styles.step}>
+            {contactWords(lead.last_contact)}
+          </Txt>
+        )}
+      </View>
+      <View style={[styles.line, styles.last]}>
+        <Icon glyph={chat ? MessageSquare : PenLine} size={12} label={chat ? 'Chat lead' : 'Manual lead'} />
+        <Txt variant="caption" tone="secondary" numberOfLines={1} style={styles.grow}>
+          {website}
+        </Txt>
+        {step && (
+          <Txt variant="caption" tone={step.tone} tabular numberOfLines={1} style={styles.step}>
+            {step.text}
+          </Txt>
+        )}
+      </View>
+    </UnreadRow>
   )
 }
 
-function UnreadDot(): ReactNode {
-  const styles = useStyles()
-  const scale = useSpring(1, 0)
-  return <Animated.View role="img" aria-label="Unread" accessible style={[styles.dot, { transform: [{ scale }] }]} />
-}
-
-const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', paddingHorizontal: space.md },
-  open: { backgroundColor: colors.panel },
-  gutter: { width: space.md, paddingTop: 18, borderBottomWidth: 1, borderColor: colors.hairline },
-  dot: { width: space.sm, height: space.sm, borderRadius: radius.full, backgroundColor: colors.accent },
-  lines: { flex: 1, gap: 2, paddingVertical: 12, borderBottomWidth: 1, borderColor: colors.hairline },
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   last: { gap: space.xs, paddingTop: 1 },
   grow: { flex: 1 },
   age: { minWidth: 26, textAlign: 'right' },
   step: { maxWidth: '60%' },
-}))
+})
