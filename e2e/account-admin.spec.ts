@@ -29,6 +29,7 @@ test('an owner manages websites, the time zone and members; a removed member is 
     await crm.field('City or zone').fill('los ang')
     await page.getByRole('radio', { name: 'America/Los Angeles · Pacific Time' }).click()
     await expect(row('America/Los Angeles')).toBeVisible()
+    await expect(page.getByRole('dialog')).toHaveCount(0)
     await crm.expectAccessible()
   })
 

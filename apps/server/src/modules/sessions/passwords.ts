@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2'
 import type { Backend, Change, SystemChange } from '../../core/backend'
+import { rooms, syncNotice } from '../../core/emissions'
 import { invalid } from '../../core/problem'
 import { hashSecret, newSecret } from '../../core/secrets'
 import { publicUrl } from '../../core/settings'
@@ -56,6 +57,13 @@ export async function redeemPasswordLink(
       .executeTakeFirst()
     if (!numDeletedRows) throw spent
     await endSessions(change, 'user_id', link.user_id)
+    // Owners see who has yet to join.
+    const joined = await change.db
+      .selectFrom('memberships')
+      .select('account_id')
+      .where('user_id', '=', link.user_id)
+      .executeTakeFirst()
+    if (joined) change.emit(syncNotice(rooms.account(joined.account_id), 'members'))
     return change.db
       .updateTable('users')
       .set({ password_hash })
