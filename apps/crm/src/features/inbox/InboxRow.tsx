@@ -17,6 +17,8 @@ const TAB_FOR: Partial<Record<LeadEventType, LeadTab>> = {
 
 export function InboxRow({ event, now }: { event: InboxEvent; now: number }): ReactNode {
   const tab = TAB_FOR[event.type]
+  // Its summary already says where it came from.
+  const arrival = event.type === 'created' && event.actor === 'operator'
   return (
     <UnreadRow testID="inbox-row" unread={!event.read} href={leadHref(event.lead_id, tab && { tab })}>
       <View style={styles.line}>
@@ -28,7 +30,8 @@ export function InboxRow({ event, now }: { event: InboxEvent; now: number }): Re
         </Txt>
       </View>
       <Txt variant="secondary" tone="secondary" numberOfLines={2}>
-        {event.actor_name} · {shorten(event.summary, 240).replace(/\n+/g, ' · ')}
+        {!arrival && `${event.actor_name} · `}
+        {shorten(event.summary, 240).replace(/\n+/g, ' · ')}
       </Txt>
     </UnreadRow>
   )

@@ -3,10 +3,9 @@ import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg'
 import { formatDate } from '@/lib/time'
-import { useColors, useTypeScale } from '@/theme/use-theme'
+import { useColors, useTypeScale, useWide } from '@/theme/use-theme'
 import { countTicks, labelledDays } from './axes'
 
-const HEIGHT = 200
 const MARGIN = { top: 10, right: 22, bottom: 28 }
 const DIGIT_WIDTH = 8
 const DAY_LABEL_WIDTH = 64
@@ -16,12 +15,13 @@ const DOT_SPACING = 8
 export function DailyChart({ days }: { days: Report['per_day'] }): ReactNode {
   const colors = useColors()
   const { fontSize, fontFamily } = useTypeScale().caption
+  const height = useWide() ? 280 : 200
   const [width, setWidth] = useState(0)
 
   const ticks = countTicks(Math.max(...days.map((day) => day.count)))
   const top = ticks.at(-1)!
   const axis = DIGIT_WIDTH * top.toLocaleString().length
-  const [left, right, floor] = [axis + 14, width - MARGIN.right, HEIGHT - MARGIN.bottom]
+  const [left, right, floor] = [axis + 14, width - MARGIN.right, height - MARGIN.bottom]
   const spacing = (right - left) / (days.length - 1)
   const x = (index: number): number => left + index * spacing
   const y = (count: number): number => floor - (count / top) * (floor - MARGIN.top)
@@ -36,10 +36,10 @@ export function DailyChart({ days }: { days: Report['per_day'] }): ReactNode {
       accessible
       aria-label={`New leads per day, ${names[0]} to ${names.at(-1)}. ${spoken.join(', ') || 'None'}`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={{ height: HEIGHT }}
+      style={{ height }}
     >
       {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={height}>
           {ticks.map((count) => (
             <G key={count}>
               <Line x1={left} x2={right} y1={y(count)} y2={y(count)} stroke={colors.hairline} />
@@ -51,7 +51,7 @@ export function DailyChart({ days }: { days: Report['per_day'] }): ReactNode {
           {labelledDays(days.length, Math.floor(width / DAY_LABEL_WIDTH)).map((index) => (
             <G key={index}>
               <Line x1={x(index)} x2={x(index)} y1={floor} y2={floor + 6} stroke={colors.edge} />
-              <SvgText {...label} x={x(index)} y={HEIGHT - 6} textAnchor="middle">
+              <SvgText {...label} x={x(index)} y={height - 6} textAnchor="middle">
                 {names[index]}
               </SvgText>
             </G>

@@ -73,7 +73,7 @@ function ChartTitle({ children }: { children: string }): ReactNode {
 
 const useStyles = themedStyles((colors, wide) => ({
   column: {
-    maxWidth: 1200,
+    maxWidth: 1400,
     gap: wide ? space.xl : space.lg,
     paddingHorizontal: wide ? space.lg : space.md,
     paddingTop: space.sm,
