@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto'
+import { NetInfo, phoneFetch, PhoneWebSocket } from '../fakes/network'
+import { Notifications } from '../fakes/notifications'
+import { AsyncStorage, SecureStore } from '../fakes/storage'
+import { AppState, Linking } from '../fakes/system'
+import { wipePhone } from './phone'
+import { API } from './stage'
+import { trackTimers } from './timers'
+
+// Each launch loads every module afresh. These fakes are the phone itself, so they stay.
+const asDefault = (fake: object) => () => ({ __esModule: true, default: fake })
+jest.doMock('@react-native-async-storage/async-storage', asDefault(AsyncStorage))
+jest.doMock('@react-native-community/netinfo', asDefault(NetInfo))
+jest.doMock('react-native/Libraries/AppState/AppState', asDefault(AppState))
+jest.doMock('react-native/Libraries/Linking/Linking', asDefault(Linking))
+jest.doMock('expo/src/winter/fetch', () => ({ fetch: phoneFetch }))
+jest.doMock('expo-secure-store', () => SecureStore)
+jest.doMock('expo-notifications', () => Notifications)
+jest.doMock('expo-crypto', () => ({ randomUUID }))
+jest.doMock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  ...asDefault({ expoConfig: { scheme: 'leadcrm', extra: { backendUrl: API } } })(),
+}))
+jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+
+// Nothing is laid out here, so lists are told that they have a screen's worth of room.
+const MEASURE = '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height })
+jest.doMock(MEASURE, () => ({
+  ...jest.requireActual(MEASURE),
+  measureParentSize: box(844),
+  measureFirstChildLayout: box(844),
+  measureItemLayout: box(80),
+}))
+
+trackTimers()
+Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneWebSocket })
+
+afterEach(wipePhone)

@@ -1,0 +1,3 @@
+module.exports = async function stopStage() {
+  globalThis.stage.kill()
+}
