@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup'
 import { randomUUID } from 'node:crypto'
 import { NetInfo, phoneFetch, PhoneWebSocket } from '../fakes/network'
 import { Notifications } from '../fakes/notifications'
@@ -22,6 +23,8 @@ jest.doMock('expo-constants', () => ({
   ...asDefault({ expoConfig: { scheme: 'leadcrm', extra: { backendUrl: API } } })(),
 }))
 jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.doMock('react-native-reanimated', () => require('react-native-reanimated/mock'))
 
 // Nothing is laid out here, so lists are told that they have a screen's worth of room.
 const MEASURE = '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
