@@ -16,7 +16,12 @@ test("the file has a byte-order mark, keeps accents, runs no formula and gives t
   server.clock.set('2027-01-12T05:45:00Z')
   const { owner, chat } = await server.team()
   await chat({ name: '=1+1', phone: '+13125550142', company: '@Home', details: 'a;=2+2' })
-  const { id } = await chat({ name: 'José', details: 'Two\nlines, "quoted"', created_at: '2027-01-12T05:30:00Z' })
+  const { id } = await chat({
+    name: 'José',
+    phone: '013125550142',
+    details: 'Two\nlines, "quoted"',
+    created_at: '2027-01-12T05:30:00Z',
+  })
   await owner.patch(`/leads/${id}`, { version: 1, value_cents: 850_050 })
 
   const reply = await fetch(`${server.url()}/api/leads/export`, { headers: { authorization: `Bearer ${owner.token}` } })
@@ -27,6 +32,7 @@ test("the file has a byte-order mark, keeps accents, runs no formula and gives t
   expect(await exported(owner)).toMatchObject([
     {
       Name: 'José',
+      Phone: "'013125550142",
       Website: 'Summit Roofing',
       Status: 'New',
       Details: 'Two\nlines, "quoted"',

@@ -21,6 +21,9 @@ const CSV: Options = {
   quoted_match: /[;\t\r\n]/,
 }
 
+/** Read as a number, such a phone would lose its leading zero or turn into 4.42E+11. */
+const SPOILED_AS_NUMBER = /^(0\d+|\d{12,})$/
+
 export async function exportLeads(caller: Caller, filter: LeadFilter, now: string): Promise<Response> {
   const { scope } = caller
   if (filter.website_id) await requireWebsite(scope, filter.website_id)
@@ -34,7 +37,7 @@ export async function exportLeads(caller: Caller, filter: LeadFilter, now: strin
   const columns: Record<string, (lead: Lead) => string | null | undefined> = {
     Name: (lead) => lead.name,
     Email: (lead) => lead.email,
-    Phone: (lead) => lead.phone,
+    Phone: (lead) => lead.phone?.replace(SPOILED_AS_NUMBER, "'$&"),
     Company: (lead) => lead.company,
     Website: (lead) => labels.get(lead.website_id),
     Status: (lead) => STATUS_LABELS[lead.status],
