@@ -16,6 +16,8 @@ interface SheetProps {
   children?: ReactNode
   /** A row of buttons that stays in view while the body scrolls, above the keyboard too. */
   footer?: ReactNode
+  /** For a form, whose rows of chips need more width. */
+  roomy?: boolean
 }
 
 /** A bottom sheet on phones and a dialog on wide screens. Its content is mounted only while open. */
@@ -35,7 +37,7 @@ export function Sheet({ open, ...panel }: SheetProps): ReactNode {
   )
 }
 
-function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'open'>): ReactNode {
+function SheetPanel({ title, onClose, children, footer, roomy }: Omit<SheetProps, 'open'>): ReactNode {
   const styles = useStyles()
   const wide = useWide()
   const insets = useSafeAreaInsets()
@@ -53,6 +55,7 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'open
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
+          roomy && styles.roomy,
           { paddingBottom: wide ? space.sm : Math.max(insets.bottom, space.sm) },
           { transform: [{ translateY: between(shown, wide ? 12 : 160, 0) }] },
         ]}
@@ -87,6 +90,7 @@ const useStyles = themedStyles((colors, wide) => ({
     backgroundColor: colors.raised,
     boxShadow: floatingShadow,
   },
+  roomy: { maxWidth: wide ? 540 : 600 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingBottom: 0, paddingLeft: space.md },
   title: { flex: 1 },
   scroller: { flexGrow: 0 },

@@ -23,6 +23,8 @@ const READING_MS = 4000
 const ACTING_MS = 8000
 /** Clears the tab bar and the floating button above it. */
 const PHONE_LIFT = 132
+/** Clears a page's bottom bar. */
+const WIDE_LIFT = 84
 
 const useToast = create<{ toast: ShownToast | null }>(() => ({ toast: null }))
 let lastId = 0
@@ -41,7 +43,7 @@ function hideToast(): void {
 export function ToastHost(): ReactNode {
   const styles = useStyles()
   const toast = useToast((state) => state.toast)
-  const lift = useWide() ? space.xl : PHONE_LIFT
+  const lift = useWide() ? WIDE_LIFT : PHONE_LIFT
   const insets = useSafeAreaInsets()
   return (
     <View role="status" style={[styles.host, { bottom: insets.bottom + lift }]}>

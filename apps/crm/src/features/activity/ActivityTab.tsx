@@ -13,6 +13,7 @@ import { QueryFallback } from '@/components/common/QueryFallback'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { ChipGroup } from '@/components/ui/Chip'
+import type { Glyph } from '@/components/ui/Icon'
 import { BottomBar } from '@/components/ui/Page'
 import { EmptyState } from '@/components/ui/States'
 import { openSheet } from '@/features/follow-up/sheets'
@@ -21,6 +22,7 @@ import { size, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
 import type { LinkTarget } from './activity-queries'
 import { ActivityRow } from './ActivityRow'
+import { DraftCard } from './Cards'
 import { EntryMenu } from './EntryMenu'
 import type { Change } from './merge'
 import type { Row } from './rows'
@@ -43,7 +45,7 @@ export function ActivityTab({ lead }: { lead: Lead }): ReactNode {
   const wide = useWide()
   const { task, note } = useLocalSearchParams<{ task?: string; note?: string }>()
   const target: LinkTarget | null = task ? { kind: 'task', id: task } : note ? { kind: 'note', id: note } : null
-  const add = (kind: 'note' | 'task' | 'contact', label: string, icon: typeof PhoneCall): ReactNode => (
+  const add = (kind: 'note' | 'task' | 'contact', label: string, icon: Glyph): ReactNode => (
     <Button label={label} icon={icon} grow={!wide} onPress={() => openSheet({ kind, leadId: lead.id })} />
   )
   return (
@@ -84,7 +86,10 @@ function ActivityList({ lead, target }: { lead: Lead; target: LinkTarget | null 
       <ChipGroup label="Show" choices={FILTERS} value={only} onChange={filter} style={styles.filters} />
       {targetGone && <Banner title={`That ${target?.kind} has been deleted`} style={styles.notice} />}
       {awaited ? (
-        <QueryFallback query={awaited} />
+        <>
+          {rows.map((row) => row.type === 'draft' && <DraftCard key={row.id} leadId={lead.id} draft={row.draft} />)}
+          <QueryFallback query={awaited} />
+        </>
       ) : (
         <FlashList
           ref={list}

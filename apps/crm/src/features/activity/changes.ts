@@ -82,6 +82,7 @@ function writeToLists(change: Change): void {
   const { id, lead_id } = change.record
   edit<Task[]>(keys.tasks(lead_id), (tasks) => openTasksWith(tasks, [change]))
   edit<Note[]>(keys.notes(lead_id), (notes) => pinnedNotesWith(notes, [change]))
+  edit<Change>([...keys.linkedEntry(lead_id), { id }], () => change)
   edit<InfiniteData<Page<ActivityEntry>>>(keys.activity(lead_id), (data, key) => ({
     ...data,
     pages: data.pages.map(({ items, next_cursor }, index) => ({

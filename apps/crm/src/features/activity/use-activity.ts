@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import { useState } from 'react'
 import { hasCode } from '@/api/problem'
 import { useLeadDrafts } from '@/features/follow-up/drafts'
+import { useSheet } from '@/features/follow-up/sheets'
 import { type LinkTarget, useHistory, useLinkedRecord, useOpenTasks, usePinnedNotes } from './activity-queries'
 import { usePendingChanges } from './changes'
 import { entryId, historyWith, openTasksWith, pinnedNotesWith } from './merge'
@@ -23,7 +24,8 @@ export function useActivity(leadId: string, only: ActivityKind | undefined, targ
   const everything = useHistory(leadId)
   const history = useHistory(leadId, only)
   const changes = usePendingChanges(leadId)
-  const drafts = useLeadDrafts(leadId) ?? []
+  const begunDraft = useSheet((sheet) => sheet.begunDraft)
+  const drafts = useLeadDrafts(leadId)?.filter(({ id }) => id !== begunDraft) ?? []
   const awaited = [everything, tasks, pinned].find((query) => !query.data)
   // Until a filter's own list has loaded, and offline, it picks from the full one.
   const entries = (history.data ?? everything.data)?.pages.flatMap((page) => page.items) ?? []

@@ -38,6 +38,7 @@ export function FormSheet({ title, form, cancelLabel = 'Cancel', onSave, childre
   return (
     <Sheet
       open
+      roomy
       title={title}
       onClose={form.close}
       footer={
@@ -62,4 +63,4 @@ export function FormSheet({ title, form, cancelLabel = 'Cancel', onSave, childre
   )
 }
 
-const styles = StyleSheet.create({ fields: { gap: space.sm + space.xs } })
+const styles = StyleSheet.create({ fields: { gap: space.md } })

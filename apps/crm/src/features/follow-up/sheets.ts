@@ -21,16 +21,23 @@ export type SheetRequest = { leadId: string; draftId?: string } & (
   | { kind: 'open-tasks' }
 )
 
-/** `serial` tells one opening from the next. */
-export const useSheet = create<{ request: SheetRequest | null; serial: number }>(() => ({ request: null, serial: 0 }))
+interface SheetState {
+  request: SheetRequest | null
+  /** Tells one opening from the next. */
+  serial: number
+  /** The draft that the open sheet has begun. Listing it would move the page behind at the first letter. */
+  begunDraft: string | null
+}
+
+export const useSheet = create<SheetState>(() => ({ request: null, serial: 0, begunDraft: null }))
 
 /** Opens a lead's note, task or follow-up sheet, from any screen. */
 export function openSheet(request: SheetRequest): void {
-  useSheet.setState(({ serial }) => ({ request, serial: serial + 1 }))
+  useSheet.setState(({ serial }) => ({ request, serial: serial + 1, begunDraft: null }))
 }
 
 export function closeSheet(): void {
-  useSheet.setState({ request: null })
+  useSheet.setState({ request: null, begunDraft: null })
 }
 
 onSignOut(closeSheet)

@@ -46,7 +46,7 @@ export function useDraftForm<Draft extends FormDraft>(
   const saving = useSending((sending) => Boolean(sending[draft.id]))
   // Set within the press itself: a second one can come before the next render.
   const submitted = useRef(false)
-  const unsaved = isUnsaved(draft)
+  const isStored = stored?.some(({ id }) => id === draft.id)
 
   const submit = (save: () => Promise<unknown>): void => {
     if (submitted.current || !online) return
@@ -73,19 +73,20 @@ export function useDraftForm<Draft extends FormDraft>(
 
   return {
     draft,
-    unsaved,
+    unsaved: isUnsaved(draft),
     saving,
     submit,
     change(changes) {
       if (submitted.current) return
       const changed = { ...draft, ...changes, failure: undefined }
       setDraft(changed)
+      if (!isStored) useSheet.setState({ begunDraft: draft.id })
       if (isUnsaved(changed)) keepDraft(leadId, changed)
       else dropDraft(leadId, changed.id)
     },
     close() {
       closeSheet()
-      if (!submitted.current && stored?.some(({ id }) => id === draft.id)) showToast('Kept as a draft in Activity')
+      if (!submitted.current && isStored) showToast('Kept as a draft in Activity')
     },
     discard() {
       dropDraft(leadId, draft.id)

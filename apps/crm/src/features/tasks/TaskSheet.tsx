@@ -1,5 +1,6 @@
 import { remindAt } from '@leadcrm/contract/tasks'
 import { type ReactNode, useState } from 'react'
+import { Platform } from 'react-native'
 import { useMe, useMembers } from '@/api/account-queries'
 import { ChipGroup } from '@/components/ui/Chip'
 import { Field } from '@/components/ui/Field'
@@ -71,6 +72,8 @@ export function TaskSheet({ request }: { request: SheetRequest & { kind: 'task' 
         label="Title"
         placeholder="Call back tomorrow 2pm"
         returnKeyType="done"
+        // A phone's return key only puts the keyboard away, to uncover the rest of the form.
+        onSubmitEditing={Platform.OS === 'web' ? submit : undefined}
         value={draft.title}
         error={triedAt || draft.title.trim() ? errors.title : undefined}
         onChangeText={(title) => change({ title })}

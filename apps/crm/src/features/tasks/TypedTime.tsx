@@ -47,5 +47,5 @@ export function TypedTime({ title, dueAt, now, onAccept }: TypedTimeProps): Reac
 }
 
 const styles = StyleSheet.create({
-  offer: { alignSelf: 'flex-start', marginLeft: -space.sm, marginTop: -space.sm, marginBottom: -space.sm },
+  offer: { alignSelf: 'flex-start', marginLeft: -space.sm, marginVertical: -12 },
 })
