@@ -31,4 +31,12 @@ export default defineConfig(
     },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  {
+    // Each launch of the app under jest loads its modules afresh, which an import cannot do.
+    files: ['apps/crm/test/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+    },
+  },
 )

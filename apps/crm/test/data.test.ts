@@ -2,7 +2,7 @@
 import { network } from './fakes/network'
 import { disk } from './fakes/storage'
 import { appModule, kill } from './harness/phone'
-import { control, newTeam } from './harness/stage'
+import { control, newTeam, sendChat } from './harness/stage'
 
 function load() {
   kill()
@@ -50,14 +50,33 @@ test('a network error signs nobody out, and an ended session does', async () => 
   expect(lost).toHaveBeenCalledWith('expired')
 })
 
-test('an answer that arrives after sign-out is not handed on', async () => {
+test('requests around a sign-out neither hand on an answer nor revive the session', async () => {
   const { owner } = await newTeam()
   const app = load()
   await app.openSession(owner)
-  const late = app.getMe()
+  const before = app.getMe()
   await turn()
-  await app.abandonSession()
-  await expect(late).rejects.toMatchObject({ code: 'unauthorized' })
+  const during = app.abandonSession()
+  const results = await Promise.allSettled([before, app.withAccessToken(async () => 'called'), during])
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected', 'fulfilled'])
+  expect(await app.mayHaveSession()).toBe(false)
+  expect(count('POST /auth/refresh 200')).toBe(0)
+})
+
+test('the socket outlives an expired token, and still reports events and sync notices', async () => {
+  const team = await newTeam()
+  const app = load()
+  const realtime = appModule<typeof import('@/api/realtime')>('@/api/realtime')
+  await app.openSession(team.owner)
+  realtime.startRealtime()
+  await new Promise(realtime.onConnect)
+  await Promise.all([new Promise(realtime.onConnect), control('expire-tokens', { user_id: team.owner.id })])
+  expect(count('POST /auth/refresh 200')).toBe(1)
+
+  const [event, { id }] = await Promise.all([new Promise(realtime.onLeadEvent), sendChat(team)])
+  expect(event).toMatchObject({ type: 'created', lead_id: id })
+  const [notice] = await Promise.all([new Promise(realtime.onSync), app.markLeadRead({ path: { id }, body: {} })])
+  expect(notice).toEqual({ kind: 'read', lead_id: id })
 })
 
 test('another user signing in after an expiry finds nothing of the first', async () => {

@@ -13,6 +13,8 @@ export type AccessLoss = 'expired' | 'no_membership'
 interface Grant {
   accessToken?: string
   renewal?: Promise<string>
+  /** After a sign-out nothing may refresh, or it would store the session again. */
+  abandoned?: boolean
 }
 
 /** Replaced at sign-in and sign-out, so that work begun for one user never continues as another. */
@@ -52,6 +54,7 @@ async function usableToken(own: Grant, refused?: string): Promise<string> {
 /** Runs a call with the access token, and once more with a new one if the server refuses it. */
 export async function withAccessToken<Result>(call: (token: string) => Promise<Result>): Promise<Result> {
   const own = grant
+  if (own.abandoned) throw signedOut()
   try {
     const token = await usableToken(own)
     const result = await call(token).catch(async (error: unknown) => {
@@ -90,7 +93,7 @@ export function openSession(login: Pick<SignInRequest, 'email' | 'password'>): P
 
 /** Stops using the session at once. `finishSignOut` then tells the server. */
 export async function abandonSession(): Promise<void> {
-  grant = {}
+  grant = { abandoned: true }
   const stored = await sessionVault.read()
   if (stored) await sessionVault.write({ ...stored, leaving: true })
 }

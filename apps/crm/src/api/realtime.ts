@@ -86,6 +86,7 @@ export function startRealtime(): Unsubscribe {
   }
 
   function retryLater(): void {
+    clearTimeout(retryTimer)
     reportSocketDown(true)
     const wait = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS)
     retryTimer = setTimeout(connect, wait * (0.5 + Math.random() / 2))
