@@ -66,16 +66,16 @@ test('requests around a sign-out neither hand on an answer nor revive the sessio
 test('the socket outlives an expired token, and still reports events and sync notices', async () => {
   const team = await newTeam()
   const app = load()
-  const realtime = appModule<typeof import('@/api/realtime')>('@/api/realtime')
+  const { startRealtime, onConnect, onLeadEvent, onSync }: typeof import('@/api/realtime') = require('@/api/realtime')
   await app.openSession(team.owner)
-  realtime.startRealtime()
-  await new Promise(realtime.onConnect)
-  await Promise.all([new Promise(realtime.onConnect), control('expire-tokens', { user_id: team.owner.id })])
+  startRealtime()
+  await new Promise(onConnect)
+  await Promise.all([new Promise(onConnect), control('expire-tokens', { user_id: team.owner.id })])
   expect(count('POST /auth/refresh 200')).toBe(1)
 
-  const [event, { id }] = await Promise.all([new Promise(realtime.onLeadEvent), sendChat(team)])
+  const [event, { id }] = await Promise.all([new Promise(onLeadEvent), sendChat(team)])
   expect(event).toMatchObject({ type: 'created', lead_id: id })
-  const [notice] = await Promise.all([new Promise(realtime.onSync), app.markLeadRead({ path: { id }, body: {} })])
+  const [notice] = await Promise.all([new Promise(onSync), app.markLeadRead({ path: { id }, body: {} })])
   expect(notice).toEqual({ kind: 'read', lead_id: id })
 })
 

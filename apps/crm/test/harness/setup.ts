@@ -25,6 +25,11 @@ jest.doMock('expo-constants', () => ({
 jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 jest.doMock('react-native-reanimated', () => require('react-native-reanimated/mock'))
+// Android's dialogs. A test answers one with the helpers in `@react-native-community/datetimepicker/jest`.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  const native = { open: () => new Promise(() => undefined), dismiss: async () => true }
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, asDefault(native))
+}
 
 // Nothing is laid out here, so lists are told that they have a screen's worth of room.
 const MEASURE = '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
