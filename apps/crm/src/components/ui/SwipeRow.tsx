@@ -10,6 +10,8 @@ import { Txt } from './Txt'
 
 const ACTION_WIDTH = 112
 const TRIGGER_DISTANCE = 88
+/** A swipe from the screen's edge means Back. */
+const CLEAR_OF_EDGES = { horizontal: -space.xl }
 
 /** A long swipe runs the action under it. Each one must also be reachable by a button. */
 export function SwipeRow({ leading, trailing, disabled, children }: SwipeRowProps): ReactNode {
@@ -20,6 +22,7 @@ export function SwipeRow({ leading, trailing, disabled, children }: SwipeRowProp
       <Swipeable
         ref={row}
         enabled={!disabled}
+        hitSlop={CLEAR_OF_EDGES}
         leftThreshold={TRIGGER_DISTANCE}
         rightThreshold={TRIGGER_DISTANCE}
         overshootLeft={false}

@@ -1,4 +1,7 @@
+import { router } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
+import { leadHref } from '@/components/common/lead-links'
+import { takeOverPushes } from '@/features/alerts/delivery'
 import { useLead } from '@/features/leads/lead-queries'
 import { NoteSheet } from '@/features/notes/NoteSheet'
 import { TaskSheet } from '@/features/tasks/TaskSheet'
@@ -7,6 +10,10 @@ import { ContactSheet } from './ContactSheet'
 import { useLeadDrafts } from './drafts'
 import { OpenTasksSheet } from './OpenTasksSheet'
 import { type SheetRequest, useSheet } from './sheets'
+
+takeOverPushes('task_assigned', {
+  open: ({ lead_id, task_id }) => lead_id && router.navigate(leadHref(lead_id, { tab: 'activity', task: task_id })),
+})
 
 /** Mounted once, so that a sheet can open over any screen. */
 export function FollowUpHost(): ReactNode {
