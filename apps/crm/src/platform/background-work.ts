@@ -1,7 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
 
-/** The least that Android allows. Both systems take it as a minimum, and iOS mostly waits for the charger. */
+/** The least that Android allows. Both systems take it as a minimum, and wait for a network. */
 const INTERVAL_MINUTES = 15
 
 interface BackgroundWork {

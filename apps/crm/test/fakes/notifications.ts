@@ -4,7 +4,7 @@ import { AppState } from './system'
 
 interface Request {
   identifier: string
-  content: { title?: string; body?: string; data?: any; sound?: boolean | string }
+  content: { title?: string; body?: string; data?: any; sound?: boolean | string; categoryIdentifier?: string }
   trigger: any
 }
 export interface Shown {
@@ -17,6 +17,8 @@ interface Response {
 }
 
 const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT'
+const MOST_PENDING = { ios: 64, android: 500 }
+const timeOf = ({ trigger }: Request) => Number(trigger.date)
 const isAndroid = () => require('react-native').Platform.OS === 'android'
 const received = nativeEvent<Shown>()
 const responded = nativeEvent<Response>()
@@ -36,6 +38,7 @@ function factoryState() {
     history: [] as Shown[],
     /** Waiting for their time, by identifier. */
     scheduled: new Map<string, Request>(),
+    categories: new Map<string, { identifier: string; buttonTitle: string; options?: object }[]>(),
     lastResponse: null as Response | null,
     handler: null as { handleNotification: (shown: Shown) => Promise<{ shouldShowBanner: boolean }> } | null,
   }
@@ -58,6 +61,17 @@ export const centre = {
     centre.history.push(shown)
   },
 
+  /** Soonest first. */
+  waiting: () => [...centre.scheduled.values()].sort((a, b) => timeOf(a) - timeOf(b)),
+
+  /** Rings what the phone's clock has reached, whether or not the app is running. */
+  async ringDue() {
+    for (const request of centre.waiting().filter((each) => timeOf(each) <= Date.now())) {
+      centre.scheduled.delete(request.identifier)
+      await centre.present(request)
+    }
+  },
+
   /** Plays Apple's or Google's part, with a notification as the relay received it. */
   deliverRelayed({ title, message, data }: { title: string; message: string; data: { body: unknown } }) {
     const content = { title, body: message, data: data.body }
@@ -71,6 +85,21 @@ export const centre = {
   },
 }
 
+/** Android ignores a past time and refuses one alarm too many. iOS refuses a past time, and silently keeps the soonest. */
+function schedule(request: Request) {
+  const { identifier } = request
+  if (timeOf(request) <= Date.now()) {
+    if (!isAndroid()) throw new Error('time interval must be greater than 0')
+    return void centre.scheduled.delete(identifier)
+  }
+  if (isAndroid() && !centre.scheduled.has(identifier) && centre.scheduled.size >= MOST_PENDING.android) {
+    throw new Error('Maximum limit of concurrent alarms 500 reached')
+  }
+  centre.scheduled.set(identifier, request)
+  if (!isAndroid())
+    for (const late of centre.waiting().slice(MOST_PENDING.ios)) centre.scheduled.delete(late.identifier)
+}
+
 async function getPermissionsAsync() {
   const status = centre.permission
   return { status, granted: status === 'granted', canAskAgain: status !== 'denied' }
@@ -79,6 +108,7 @@ async function getPermissionsAsync() {
 export const Notifications = {
   DEFAULT_ACTION_IDENTIFIER,
   AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   getPermissionsAsync,
   async requestPermissionsAsync() {
     const canPrompt = !isAndroid() || centre.channels.size > 0
@@ -94,10 +124,16 @@ export const Notifications = {
   async scheduleNotificationAsync(request: Request) {
     const { identifier, trigger } = request
     if (trigger?.channelId && isAndroid() && !centre.channels.has(trigger.channelId)) throw new Error('No such channel')
-    if (trigger?.type) centre.scheduled.set(identifier, request)
+    if (trigger?.type) schedule(request)
     else await centre.present(request)
     return identifier
   },
+  getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
+  cancelScheduledNotificationAsync: async (id: string) => void centre.scheduled.delete(id),
+  cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),
+  setNotificationCategoryAsync: async (id: string, actions: any[]) => void centre.categories.set(id, actions),
+  getPresentedNotificationsAsync: async () => [...centre.tray.values()],
+  dismissNotificationAsync: async (id: string) => void centre.tray.delete(id),
   dismissAllNotificationsAsync: async () => centre.tray.clear(),
   addNotificationReceivedListener: received.listen,
   addNotificationResponseReceivedListener: responded.listen,

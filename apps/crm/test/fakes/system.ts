@@ -25,3 +25,8 @@ export const Linking = {
   getInitialURL: async () => null,
   addEventListener: () => ({ remove() {} }),
 }
+
+export const IntentLauncher = {
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: async (action: string, { data }: { data: string }) => void opened.push(`${action} ${data}`),
+}

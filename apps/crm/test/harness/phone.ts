@@ -3,6 +3,7 @@
  * phone's state from launch to launch, and each test starts with a wiped one.
  */
 import type * as TestingLibrary from '@testing-library/react-native'
+import { background } from '../fakes/background'
 import { dropNativeListeners } from '../fakes/emitter'
 import { network } from '../fakes/network'
 import { centre } from '../fakes/notifications'
@@ -31,6 +32,7 @@ export function kill() {
   network.cutSockets()
   network.run += 1
   centre.handler = null
+  background.defined.clear()
   stopTimers()
   jest.resetModules()
 }
@@ -49,6 +51,15 @@ export function launch(url = '/') {
   // Answers come from a real server whenever they come, which no act() can wrap.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
   ;({ screen, fireEvent, within, waitFor } = testing)
+}
+
+/** The system starts a killed app for its background tasks: the bundle loads, and no screen is drawn. */
+export function runInBackground() {
+  kill()
+  leaveApp()
+  jest.doMock('expo-router/entry', () => ({}))
+  require('../../index')
+  return Promise.all([...background.registered].map((name) => background.defined.get(name)!()))
 }
 
 /** The app is off screen but still running, as in its first seconds there. */
@@ -73,6 +84,7 @@ export function wipePhone() {
   disk.asyncStorage.clear()
   disk.keychain.clear()
   centre.reset()
+  background.registered.clear()
   opened.length = 0
   network.log.length = 0
   network.connected = true

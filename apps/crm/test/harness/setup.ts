@@ -1,9 +1,10 @@
 import 'react-native-gesture-handler/jestSetup'
 import { randomUUID } from 'node:crypto'
+import { BackgroundTask, TaskManager } from '../fakes/background'
 import { NetInfo, phoneFetch, PhoneWebSocket } from '../fakes/network'
 import { Notifications } from '../fakes/notifications'
 import { AsyncStorage, SecureStore } from '../fakes/storage'
-import { AppState, Linking } from '../fakes/system'
+import { AppState, IntentLauncher, Linking } from '../fakes/system'
 import { wipePhone } from './phone'
 import { API } from './stage'
 import { trackTimers } from './timers'
@@ -17,10 +18,15 @@ jest.doMock('react-native/Libraries/Linking/Linking', asDefault(Linking))
 jest.doMock('expo/src/winter/fetch', () => ({ fetch: phoneFetch }))
 jest.doMock('expo-secure-store', () => SecureStore)
 jest.doMock('expo-notifications', () => Notifications)
+jest.doMock('expo-background-task', () => BackgroundTask)
+jest.doMock('expo-task-manager', () => TaskManager)
+jest.doMock('expo-intent-launcher', () => IntentLauncher)
 jest.doMock('expo-crypto', () => ({ randomUUID }))
 jest.doMock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
-  ...asDefault({ expoConfig: { scheme: 'leadcrm', extra: { backendUrl: API } } })(),
+  ...asDefault({
+    expoConfig: { scheme: 'leadcrm', android: { package: 'app.leadcrm' }, extra: { backendUrl: API } },
+  })(),
 }))
 jest.doMock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'))

@@ -31,9 +31,10 @@ onSignOut(() => useRinging.setState(NONE))
 // any change to a task) re-arms it, and an answer from the offline cache never does.
 const agendaQuery = queryOptions({
   queryKey: keys.agenda,
-  async queryFn(): Promise<Agenda> {
+  async queryFn({ signal }): Promise<Agenda> {
     const { agenda, missed } = await ringer.sync()
-    useRinging.setState({ missed })
+    // Signing out cancels the query, and the next user must not inherit its banner.
+    if (!signal.aborted) useRinging.setState({ missed })
     return agenda
   },
   // With no network, a phone still refills from the last agenda.

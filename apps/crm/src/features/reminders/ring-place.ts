@@ -28,5 +28,5 @@ export function ringPlace(task: Pick<Task, 'id' | 'remind_at'>, agenda: Agenda, 
   if (lastArmed && !amongSoonest && task.remind_at! >= lastArmed.remind_at)
     return fine('On your phone, nearer the time')
   if (!amongSoonest || device.isPhone) return null
-  return { words: 'In your browser; open the phone app to ring there too', warning: true }
+  return { words: 'Browser only, until you open the phone app', warning: true }
 }

@@ -11,7 +11,7 @@ import { ringWords } from './task-words'
 /** The last line of an open task's row. */
 export function RingLine({ task, now }: { task: Task; now: number }): ReactNode {
   const words = ringWords(task, now)
-  const place = useRingPlace(task)
+  const place = useRingPlace(task, now)
   if (!words) return null
   return (
     <View style={styles.line}>
