@@ -88,7 +88,8 @@ test('a chat reads in order and literally, and can be searched, copied and downl
     await crm.expectAccessible()
     await crm.field('Find in this chat').fill('.*')
     await expect(crm.text('No matches')).toBeVisible()
-    await crm.button('Close find').click()
+    await page.keyboard.press('Escape')
+    await expect(crm.field('Find in this chat')).toBeHidden()
   })
 
   await test.step('the whole chat is copied and downloaded', async () => {
@@ -139,6 +140,8 @@ test('key details lead to their messages and are saved by a tap, which links a r
   await expect(crm.button('Call (312) 555-0142')).toBeVisible()
   await expect(crm.button('Call')).toBeEnabled()
   expect(await stored(lead.id)).toMatchObject({ phone: '(312) 555-0142', email: 'dana@example.test' })
+
+  await expect(chat.detail('Returning visitor · 1 other lead')).toBeVisible({ visible: !crm.wide })
 
   await test.step('a time that has passed is shown, and not offered', async () => {
     await page.clock.setSystemTime('2027-03-17T10:00:00-05:00')

@@ -9,7 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { useWebsites } from '@/api/account-queries'
-import { getLead, listLeads } from '@/api/generated'
+import { getLead, listLeads, listRelatedLeads } from '@/api/generated'
 import { queryClient } from '@/api/query-client'
 import { keys } from '@/api/query-keys'
 import { byCursor, rowsOf } from '@/lib/paging'
@@ -39,6 +39,17 @@ export function useLead(id: string): UseQueryResult<Lead> {
     queryFn: (): Promise<Lead> => getLead({ path: { id } }),
     initialData: () => listedLead(id),
     initialDataUpdatedAt: 0,
+  })
+}
+
+const RELATED_PER_PAGE = 5
+
+/** Other leads with this one's email or phone. They are linked, and never merged. */
+export function useRelatedLeads(id: string): UseInfiniteQueryResult<LeadPages> {
+  return useInfiniteQuery({
+    ...byCursor,
+    queryKey: keys.relatedLeads(id),
+    queryFn: ({ pageParam }) => listRelatedLeads({ path: { id }, query: { cursor: pageParam, limit: RELATED_PER_PAGE } }),
   })
 }
 

@@ -10,17 +10,18 @@ interface DetailRowProps {
   text: string
   /** Quiet words after the text. */
   remark?: string
-  /** Goes to the message that it came from. */
+  /** What a press does. Usually it goes to the message that the detail came from. */
+  hint?: string
   onShow: () => void
   /** Buttons at the end of the row. */
   children?: ReactNode
 }
 
-export function DetailRow({ icon, text, remark, onShow, children }: DetailRowProps): ReactNode {
+export function DetailRow({ icon, text, remark, hint = 'Show in chat', onShow, children }: DetailRowProps): ReactNode {
   return (
     <View testID="key-detail" style={styles.row}>
       <Tappable
-        aria-label={`${text}${remark ? `, ${remark}` : ''}. Show in chat`}
+        aria-label={`${text}${remark ? `, ${remark}` : ''}. ${hint}`}
         feedback="row"
         onPress={onShow}
         frameStyle={styles.frame}

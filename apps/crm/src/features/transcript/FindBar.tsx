@@ -23,8 +23,11 @@ export function FindBar({ find }: { find: Find }): ReactNode {
     step?.(-1)
   }
 
+  // On the way up, as the app's other uses of Esc are. Otherwise the same press would also close the lead.
+  const keys: object = { onKeyUp: ({ key }: KeyboardEvent) => key === 'Escape' && setTyped(null) }
+
   return (
-    <View style={styles.bar}>
+    <View {...keys} style={styles.bar}>
       <View style={styles.line}>
         <View style={styles.box}>
           <TextBox

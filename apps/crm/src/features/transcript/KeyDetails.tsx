@@ -1,13 +1,18 @@
 import type { Lead } from '@leadcrm/contract/leads'
 import type { ChatMentions } from '@leadcrm/contract/mentions'
+import { router } from 'expo-router'
+import Users from 'lucide-react-native/icons/users'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
+import { useRelatedLeads } from '@/features/leads/lead-queries'
+import { rowsOf } from '@/lib/paging'
 import { radius, space } from '@/theme/tokens'
-import { themedStyles } from '@/theme/use-theme'
+import { themedStyles, useRoomy } from '@/theme/use-theme'
 import { askedTime } from './asked-time'
 import { contactDetails } from './contact-details'
 import { ContactDetailRow } from './ContactDetailRow'
+import { DetailRow } from './DetailRow'
 import { TimeDetail } from './TimeDetail'
 
 const AT_FIRST = 2
@@ -31,7 +36,10 @@ export function KeyDetails({ lead, mentions, now, onShow }: KeyDetailsProps): Re
   const contacts = contactDetails(mentions.items).slice(0, AT_MOST)
   // A button that hides one row would take the room of that row.
   const folds = contacts.length > AT_FIRST + 1
-  if (!time && contacts.length === 0) return null
+  const related = useRelatedLeads(lead.id)
+  // With room for it, Info is beside the chat and lists them already.
+  const others = useRoomy() ? 0 : rowsOf(related.data).length
+  if (!time && contacts.length === 0 && others === 0) return null
 
   return (
     <View role="region" aria-label="Key details" style={styles.card}>
@@ -51,6 +59,15 @@ export function KeyDetails({ lead, mentions, now, onShow }: KeyDetailsProps): Re
             label={expanded ? 'Show fewer' : `Show ${contacts.length - AT_FIRST} more`}
             aria-expanded={expanded}
             onPress={() => setExpanded(!expanded)}
+          />
+        )}
+        {others > 0 && (
+          <DetailRow
+            icon={Users}
+            text="Returning visitor"
+            remark={`${others}${related.hasNextPage ? '+' : ''} other ${others === 1 ? 'lead' : 'leads'}`}
+            hint="Show in Info"
+            onShow={() => router.setParams({ tab: 'info', message: undefined })}
           />
         )}
       </ScrollView>

@@ -53,7 +53,7 @@ export function MessageList({ chat, unseen, renderRow, onReaderScroll }: Message
   const news = waitingBeyond ? 'New messages' : waiting.length > 0 ? newMessages(waiting.length) : undefined
 
   return (
-    <View style={styles.frame} onLayout={place.onResize}>
+    <View style={[styles.frame, !place.atTop && styles.ruled]} onLayout={place.onResize}>
       <FlashList
         ref={list}
         testID="chat"
@@ -113,7 +113,8 @@ function JumpButton({ news, onPress }: { news: string | undefined; onPress: () =
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flex: 1 },
+  frame: { flex: 1, borderTopWidth: 1, borderColor: 'transparent' },
+  ruled: { borderColor: colors.hairline },
   corner: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
   pill: {
     minHeight: 36,

@@ -44,7 +44,7 @@ async function fetchAhead(leads: Lead[], signal: AbortSignal): Promise<void> {
       () => updated_at,
       () => undefined,
     )
-    if (!signal.aborted) await userStorage.write(FETCHED, fetched)
+    await userStorage.write(FETCHED, fetched)
   }
 }
 

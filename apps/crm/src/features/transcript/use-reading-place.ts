@@ -24,6 +24,7 @@ interface PlaceOptions {
 interface ReadingPlace {
   /** The list has been drawn, and has reached its first target. */
   settled: boolean
+  atTop: boolean
   atEnd: boolean
   /** More than a screen of the chat is below. */
   farFromEnd: boolean
@@ -49,7 +50,8 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
   const [drawn, setDrawn] = useState(false)
   const [settled, setSettled] = useState(false)
   const [screensBelow, setScreensBelow] = useState<'none' | 'one' | 'many'>('none')
-  const [arrivals, setArrivals] = useState(0)
+  const [atTop, setAtTop] = useState(true)
+  const [movesDone, setMovesDone] = useState(0)
   /** Scrolls of our own that are under way. */
   const moving = useRef(0)
   /** Where the view was put, until the reader scrolls away. */
@@ -66,7 +68,7 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
     void scrollTo(list.current, rows, to).then(() => {
       moving.current--
       setSettled(true)
-      setArrivals((count) => count + 1)
+      setMovesDone((count) => count + 1)
     })
   }
 
@@ -76,6 +78,7 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
     if (endSeen.current !== undefined && endSeen.current !== lastId && watched && live) {
       return moveTo({ id: lastId, as: 'end' })
     }
+    setAtTop(view.getAbsoluteLastScrollOffset() < 1)
     if (moving.current > 0) return
     const { height } = view.getWindowSize()
     const bottom = view.getAbsoluteLastScrollOffset() + height - view.getFirstItemOffset()
@@ -93,10 +96,11 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
   }, [drawn, target])
 
   const lookAgain = useEffectEvent(look)
-  useEffect(() => lookAgain(), [drawn, arrivals, watched])
+  useEffect(() => lookAgain(), [drawn, movesDone, watched])
 
   return {
     settled: drawn && (settled || !target),
+    atTop,
     atEnd: screensBelow === 'none',
     farFromEnd: screensBelow === 'many',
     listProps: {

@@ -1,33 +1,22 @@
 import type { Lead } from '@leadcrm/contract/leads'
-import { useInfiniteQuery } from '@tanstack/react-query'
 import { type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { listRelatedLeads } from '@/api/generated'
-import { keys } from '@/api/query-keys'
 import { leadHref } from '@/components/common/lead-links'
 import { MoreRows } from '@/components/common/MoreRows'
 import { StatusBadge } from '@/components/common/StatusBadge'
 import { Tappable } from '@/components/ui/Tappable'
 import { Txt } from '@/components/ui/Txt'
 import { InfoSection } from './InfoParts'
-import { useWebsiteLabels } from '../lead-queries'
-import { byCursor, rowsOf } from '@/lib/paging'
+import { useRelatedLeads, useWebsiteLabels } from '../lead-queries'
+import { rowsOf } from '@/lib/paging'
 import { formatDay } from '@/lib/time'
 import { useNow } from '@/lib/use-now'
 import { radius, space } from '@/theme/tokens'
 
-const PAGE_LEADS = 5
-
-/** Other leads with this one's email or phone. They are linked, and never merged. */
 export function SameVisitor({ lead }: { lead: Lead }): ReactNode {
   const now = useNow()
   const websites = useWebsiteLabels()
-  const query = useInfiniteQuery({
-    ...byCursor,
-    queryKey: keys.relatedLeads(lead.id),
-    queryFn: ({ pageParam }) =>
-      listRelatedLeads({ path: { id: lead.id }, query: { cursor: pageParam, limit: PAGE_LEADS } }),
-  })
+  const query = useRelatedLeads(lead.id)
   const others = rowsOf(query.data)
   if (others.length === 0) return null
 
