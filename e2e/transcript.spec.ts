@@ -165,14 +165,18 @@ test('live messages move only a reader who is at the end, and a chat reopens at 
   const chat = new ChatPane(page)
   const lead = await account.sendChat()
   const append = (count: number, from: number) => account.updateChat(lead.id, { messages: lines(count, from) })
-  await page.route('**/transcript?*', (route) =>
-    route.fulfill({ status: 403, json: { code: 'forbidden', message: 'Not now' } }),
+  // Refused until the first click, so that only Retry can bring the chat.
+  await page.addInitScript(() => addEventListener('click', () => (window.name = 'clicked'), true))
+  await page.route('**/transcript?*', async (route) =>
+    (await page.evaluate(() => window.name))
+      ? route.continue()
+      : route.fulfill({ status: 403, json: { code: 'forbidden', message: 'Not now' } }),
   )
   await crm.open(account.owner, `/leads/${lead.id}`)
   await expect(crm.text('Not now')).toBeVisible()
-  await page.unroute('**/transcript?*')
   await crm.button('Retry').click()
   await expect(crm.text('This chat has no messages.')).toBeVisible()
+  await page.unrouteAll({ behavior: 'wait' })
 
   await append(3, 1)
   await expect(chat.line('Line 3')).toBeInViewport()
@@ -242,7 +246,7 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
     const held = new Promise<void>((resolve) => (release = resolve))
     await page.route('**/transcript?cursor=-*', (route) => held.then(() => route.continue()))
     await chat.scrollUntil('top', 'Line 350')
-    await expect(page.getByLabel('Loading more')).toBeVisible()
+    await expect(page.getByLabel('Loading more')).toBeInViewport()
     release()
     await expect(chat.line('Line 349')).toBeVisible()
     await expect(chat.line('Line 352')).toBeInViewport()

@@ -49,7 +49,8 @@ export function useRelatedLeads(id: string): UseInfiniteQueryResult<LeadPages> {
   return useInfiniteQuery({
     ...byCursor,
     queryKey: keys.relatedLeads(id),
-    queryFn: ({ pageParam }) => listRelatedLeads({ path: { id }, query: { cursor: pageParam, limit: RELATED_PER_PAGE } }),
+    queryFn: ({ pageParam }) =>
+      listRelatedLeads({ path: { id }, query: { cursor: pageParam, limit: RELATED_PER_PAGE } }),
   })
 }
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import { type ReactElement, type ReactNode, useRef } from 'react'
 import { Animated, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { loadMore, MoreRows } from '@/components/common/MoreRows'
@@ -40,16 +40,16 @@ export function MessageList({ chat, unseen, renderRow, onReaderScroll }: Message
     live: unseen.opened,
     onSeen: unseen.markSeen,
     onReaderScroll,
+    // The list's own callbacks fire once, and a page asked for while another is loading would never come.
+    onNearEdge: ({ start, end }) => {
+      if (pages.fetchStatus !== 'idle' || pages.isError) return
+      if (start && pages.hasPreviousPage) void loadMore(pages, true)
+      else if (end) void loadMore(pages)
+    },
   })
 
-  // The list asks for more only as it scrolls, and a reader who waits at the end does not.
-  const { hasNextPage, isFetching, isError, fetchNextPage } = pages
-  useEffect(() => {
-    if (place.atEnd && place.settled && hasNextPage && !isFetching && !isError) void fetchNextPage()
-  }, [place.atEnd, place.settled, hasNextPage, isFetching, isError, fetchNextPage])
-
   const waiting = messages.filter(({ arrival }) => arrival > unseen.seenUpTo)
-  const waitingBeyond = hasNextPage && (chat.totals?.last_arrival ?? 0) > unseen.seenUpTo
+  const waitingBeyond = pages.hasNextPage && (chat.totals?.last_arrival ?? 0) > unseen.seenUpTo
   const news = waitingBeyond ? 'New messages' : waiting.length > 0 ? newMessages(waiting.length) : undefined
 
   return (
@@ -71,10 +71,6 @@ export function MessageList({ chat, unseen, renderRow, onReaderScroll }: Message
         {...place.listProps}
         // A browser selects, tabs and reads aloud in the page's order, which reusing rows would scramble.
         maxItemsInRecyclePool={Platform.OS === 'web' ? 0 : undefined}
-        onStartReached={place.settled ? () => loadMore(pages, true) : undefined}
-        onStartReachedThreshold={2}
-        onEndReached={() => loadMore(pages)}
-        onEndReachedThreshold={2}
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={<MoreRows query={pages} />}

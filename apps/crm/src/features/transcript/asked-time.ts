@@ -28,7 +28,11 @@ export function askedTime({ follow_up, follow_up_day }: ChatMentions, now: numbe
   if (follow_up) {
     const { at, message_id, part_of_day } = follow_up
     const label = `${formatDay(at, now)}, ${part_of_day ?? formatClock(at)}`
-    return { messageId: message_id, label, ...within(new Date(at), addHours(at, part_of_day ? PART_OF_DAY_HOURS : 0), now) }
+    return {
+      messageId: message_id,
+      label,
+      ...within(new Date(at), addHours(at, part_of_day ? PART_OF_DAY_HOURS : 0), now),
+    }
   }
   if (!follow_up_day) return null
   // With no offset, this is read in the device's zone, and so stays on the day that was named.

@@ -54,7 +54,11 @@ test('a day with no hour is offered until it is over, at a time still to come', 
 test('a part of the day is offered until that part is over', () => {
   const follow_up = { at: local(15, 9).toISOString(), message_id: 'a', part_of_day: 'morning' as const }
   const offered = (now: Date) => askedTime({ items: [], follow_up, follow_up_day: null }, now.getTime())!
-  expect(offered(local(15, 9, 30))).toMatchObject({ label: 'Today, morning', at: local(15, 10).toISOString(), past: false })
+  expect(offered(local(15, 9, 30))).toMatchObject({
+    label: 'Today, morning',
+    at: local(15, 10).toISOString(),
+    past: false,
+  })
   expect(offered(local(15, 12)).past).toBe(true)
 })
 

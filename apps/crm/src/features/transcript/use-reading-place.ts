@@ -1,4 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list'
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { findRanges } from '@/lib/text-ranges'
 import { type ChatRow, lastArrival } from './chat-rows'
@@ -6,7 +6,8 @@ import type { ChatTarget } from './use-chat'
 
 /** Within this of the bottom, the reader is at the end. */
 const NEAR_END = 48
-const VIEW_POSITIONS = { message: 0.4, match: 0.4, new: 0.15, end: 0 }
+const PAGING_SCREENS = 2
+const VIEW_POSITIONS = { message: 0.4, match: 0.4, new: 0.15 }
 
 interface PlaceOptions {
   rows: ChatRow[]
@@ -19,16 +20,16 @@ interface PlaceOptions {
   live: boolean
   onSeen: (arrival: number) => void
   onReaderScroll: () => void
+  /** Called again and again while the reader is near an edge of the loaded rows. */
+  onNearEdge: (edges: { start: boolean; end: boolean }) => void
 }
 
 interface ReadingPlace {
-  /** The list has been drawn, and has reached its first target. */
-  settled: boolean
   atTop: boolean
   atEnd: boolean
   /** More than a screen of the chat is below. */
   farFromEnd: boolean
-  listProps: { onLoad: () => void; onScroll: () => void; onCommitLayoutEffect: () => void }
+  listProps: Pick<FlashListProps<ChatRow>, 'onLoad' | 'onScroll' | 'onCommitLayoutEffect'>
   onResize: () => void
 }
 
@@ -36,19 +37,21 @@ async function scrollTo(list: FlashListRef<ChatRow>, rows: ChatRow[], { id, as, 
   const index = rows.findIndex(({ message }) => message.id === id)
   const text = rows[index]?.message.text
   if (text === undefined) return
-  if (as === 'end') return list.scrollToIndex({ index, viewPosition: 1, viewOffset: list.getWindowSize().height })
+  // Left unsaid, `animated` is on in a browser, and the scroll would outlast the list's promise.
+  const jump = (viewPosition: number, viewOffset?: number): Promise<void> =>
+    list.scrollToIndex({ index, viewPosition, viewOffset, animated: false })
+  if (as === 'end') return jump(1, list.getWindowSize().height)
 
-  await list.scrollToIndex({ index, viewPosition: VIEW_POSITIONS[as] })
+  await jump(VIEW_POSITIONS[as])
   // Its height is known only now. In a row taller than the screen, this position shows that share of the way down it.
   if ((list.getLayout(index)?.height ?? 0) <= list.getWindowSize().height) return
-  await list.scrollToIndex({ index, viewPosition: (findRanges(text, words ?? '')[0]?.start ?? 0) / text.length })
+  await jump((findRanges(text, words ?? '')[0]?.start ?? 0) / text.length)
 }
 
 /** Moves the list to its target, follows live messages only from the end, and reports what has been on screen. */
 export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, options: PlaceOptions): ReadingPlace {
-  const { rows, target, holdsEnd, watched, live, onSeen, onReaderScroll } = options
+  const { rows, target, holdsEnd, watched, live, onSeen, onReaderScroll, onNearEdge } = options
   const [drawn, setDrawn] = useState(false)
-  const [settled, setSettled] = useState(false)
   const [screensBelow, setScreensBelow] = useState<'none' | 'one' | 'many'>('none')
   const [atTop, setAtTop] = useState(true)
   const [movesDone, setMovesDone] = useState(0)
@@ -58,6 +61,8 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
   const held = useRef<ChatTarget>(undefined)
   /** The last message, while the reader is at it. */
   const endSeen = useRef<string>(undefined)
+  const lastOffset = useRef(0)
+  const begun = useRef<ChatTarget>(undefined)
   const lastId = rows.at(-1)?.message.id
 
   const moveTo = (to: ChatTarget): void => {
@@ -67,7 +72,6 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
     endSeen.current = to.as === 'end' ? to.id : undefined
     void scrollTo(list.current, rows, to).then(() => {
       moving.current--
-      setSettled(true)
       setMovesDone((count) => count + 1)
     })
   }
@@ -79,10 +83,11 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
       return moveTo({ id: lastId, as: 'end' })
     }
     setAtTop(view.getAbsoluteLastScrollOffset() < 1)
-    if (moving.current > 0) return
+    if (moving.current > 0 || begun.current !== target) return
     const { height } = view.getWindowSize()
-    const bottom = view.getAbsoluteLastScrollOffset() + height - view.getFirstItemOffset()
-    const below = view.getChildContainerDimensions().height - bottom
+    const above = view.getAbsoluteLastScrollOffset() - view.getFirstItemOffset()
+    const below = view.getChildContainerDimensions().height - above - height
+    onNearEdge({ start: above < PAGING_SCREENS * height, end: below < PAGING_SCREENS * height })
     // A message that arrives can be alone on a page that has yet to load.
     endSeen.current = below <= NEAR_END && (holdsEnd || endSeen.current === lastId) ? lastId : undefined
     setScreensBelow(endSeen.current ? 'none' : below < height && holdsEnd ? 'one' : 'many')
@@ -92,25 +97,34 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
 
   const goToTarget = useEffectEvent(moveTo)
   useEffect(() => {
-    if (drawn && target) goToTarget(target)
+    if (!drawn || !target) return
+    begun.current = target
+    goToTarget(target)
   }, [drawn, target])
+
+  // The list keeps a reader's place when earlier messages load, except during a move.
+  const firstId = rows[0]?.message.id
+  useEffect(() => {
+    if (moving.current > 0 && held.current) goToTarget(held.current)
+  }, [firstId])
 
   const lookAgain = useEffectEvent(look)
   useEffect(() => lookAgain(), [drawn, movesDone, watched])
 
   return {
-    settled: drawn && (settled || !target),
     atTop,
     atEnd: screensBelow === 'none',
     farFromEnd: screensBelow === 'many',
     listProps: {
       onLoad: () => setDrawn(true),
       onCommitLayoutEffect: look,
-      onScroll: () => {
-        if (moving.current === 0) {
+      onScroll: ({ nativeEvent: { contentOffset } }) => {
+        // A browser repeats the last event when scrolling stops, which can be after our own move has ended.
+        if (moving.current === 0 && contentOffset.y !== lastOffset.current) {
           held.current = undefined
           onReaderScroll()
         }
+        lastOffset.current = contentOffset.y
         look()
       },
     },
