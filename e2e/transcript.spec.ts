@@ -217,7 +217,10 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
 }) => {
   const chat = new ChatPane(page)
   const messages = lines(900)
-  for (const n of [5, 450, 880]) messages[n - 1]!.text = n === 450 ? 'The skylight by the Café leaks' : `cafe ${n}`
+  messages[4]!.text = 'cafe 5'
+  messages[449]!.text = 'The skylight by the Café leaks'
+  // Many screens tall, with its match nowhere near where its share of the letters would put it.
+  messages[879]!.text = `${'.\n'.repeat(100)}cafe ${'and so on '.repeat(300)}`
   // Sent last to first, and each pair at one time, so that both rules of order cross every page's edge.
   const pairs = Array.from({ length: 450 }, (_, pair) => messages.slice(2 * pair, 2 * pair + 2))
   const sent = pairs.reverse().flatMap((pair) => pair.map((message) => ({ ...message, sent_at: pair[0]!.sent_at })))
@@ -262,7 +265,7 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
   await expect(chat.pointed.getByText('cafe 5')).toBeInViewport({ ratio: 1 })
   await crm.button('Previous match').click()
   await expect(crm.text('3 of 3')).toBeVisible()
-  await expect(chat.pointed.getByText('cafe 880')).toBeInViewport({ ratio: 1 })
+  await expect(chat.pointed.getByTestId('match')).toBeInViewport({ ratio: 1 })
   await crm.button('Next match').click()
   await expect(chat.pointed.getByText('cafe 5')).toBeInViewport({ ratio: 1 })
   await crm.button('Close find').click()
@@ -277,8 +280,8 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
     copied
       .split('\n\n')
       .slice(2)
-      .map((block) => block.split('\n')[1]),
-  ).toEqual(messages.map(({ text }) => text))
+      .map((block) => block.slice(block.indexOf('\n') + 1).trimEnd()),
+  ).toEqual(messages.map(({ text }) => text.trimEnd()))
 })
 
 test('unread leads and those due today can be read and searched offline without having been opened', async ({

@@ -16,6 +16,7 @@ export async function teamAt(env: Record<string, string>, url: () => string) {
     ...team,
     signIn,
     ownerId: team.owner.id,
+    ownerLogin: team.owner,
     owner: await signIn(team.owner),
     member: await signIn(team.member),
     intake: clientOf(url, team.intake_key),

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   frame: { flex: 1 },
   face: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.sm, borderRadius: radius.control },
-  text: { flexShrink: 1 },
+  text: { flex: 1, minWidth: 0 },
 })

@@ -96,7 +96,9 @@ function JumpButton({ news, onPress }: { news: string | undefined; onPress: () =
   const styles = useStyles()
   const shown = useSpring(1, 0)
   return (
-    <Animated.View style={{ transform: [{ translateY: between(shown, space.md, 0) }] }}>
+    <Animated.View
+      style={{ alignSelf: news ? 'center' : 'flex-end', transform: [{ translateY: between(shown, space.md, 0) }] }}
+    >
       {news ? (
         <Button variant="primary" icon={ArrowDown} label={news} onPress={onPress} style={styles.pill} />
       ) : (
@@ -111,7 +113,7 @@ function JumpButton({ news, onPress }: { news: string | undefined; onPress: () =
 const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, borderTopWidth: 1, borderColor: 'transparent' },
   ruled: { borderColor: colors.hairline },
-  corner: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  corner: { position: 'absolute', pointerEvents: 'box-none' },
   pill: {
     minHeight: 36,
     paddingHorizontal: space.md,

@@ -7,7 +7,7 @@ import { formatClock, formatDay } from '@/lib/time'
 /** When the visitor asked or agreed to be followed up. */
 export interface AskedTime {
   messageId: string
-  /** "Tomorrow, 2:00 PM", "Mon, morning", "Mar 15" */
+  /** "Tomorrow, 2:00 PM", "This morning", "Mar 15" */
   label: string
   /** A task's due time. It is only a suggestion if the visitor named no hour. */
   at: string
@@ -27,7 +27,8 @@ function within(from: Date, until: Date, now: number): Pick<AskedTime, 'at' | 'p
 export function askedTime({ follow_up, follow_up_day }: ChatMentions, now: number): AskedTime | null {
   if (follow_up) {
     const { at, message_id, part_of_day } = follow_up
-    const label = `${formatDay(at, now)}, ${part_of_day ?? formatClock(at)}`
+    const day = formatDay(at, now)
+    const label = part_of_day ? `${day === 'Today' ? 'This' : day} ${part_of_day}` : `${day}, ${formatClock(at)}`
     return {
       messageId: message_id,
       label,

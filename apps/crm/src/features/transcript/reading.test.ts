@@ -55,7 +55,7 @@ test('a part of the day is offered until that part is over', () => {
   const follow_up = { at: local(15, 9).toISOString(), message_id: 'a', part_of_day: 'morning' as const }
   const offered = (now: Date) => askedTime({ items: [], follow_up, follow_up_day: null }, now.getTime())!
   expect(offered(local(15, 9, 30))).toMatchObject({
-    label: 'Today, morning',
+    label: 'This morning',
     at: local(15, 10).toISOString(),
     past: false,
   })

@@ -2,6 +2,7 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { findRanges } from '@/lib/text-ranges'
 import { type ChatRow, lastArrival } from './chat-rows'
+import { matchDepth } from './match-depth'
 import type { ChatTarget } from './use-chat'
 
 /** Within this of the bottom, the reader is at the end. */
@@ -33,7 +34,12 @@ interface ReadingPlace {
   onResize: () => void
 }
 
-async function scrollTo(list: FlashListRef<ChatRow>, rows: ChatRow[], { id, as, words }: ChatTarget): Promise<void> {
+async function scrollTo(
+  list: FlashListRef<ChatRow>,
+  rows: ChatRow[],
+  { id, as, words }: ChatTarget,
+  overtaken: () => boolean,
+): Promise<void> {
   const index = rows.findIndex(({ message }) => message.id === id)
   const text = rows[index]?.message.text
   if (text === undefined) return
@@ -43,9 +49,12 @@ async function scrollTo(list: FlashListRef<ChatRow>, rows: ChatRow[], { id, as, 
   if (as === 'end') return jump(1, list.getWindowSize().height)
 
   await jump(VIEW_POSITIONS[as])
-  // Its height is known only now. In a row taller than the screen, this position shows that share of the way down it.
-  if ((list.getLayout(index)?.height ?? 0) <= list.getWindowSize().height) return
-  await jump((findRanges(text, words ?? '')[0]?.start ?? 0) / text.length)
+  if (overtaken()) return
+  // Its height is known only now.
+  const [rowHeight, screenHeight] = [list.getLayout(index)?.height ?? 0, list.getWindowSize().height]
+  if (rowHeight <= screenHeight) return
+  const share = (findRanges(text, words ?? '')[0]?.start ?? 0) / text.length
+  await jump(0, Math.max(0, matchDepth(list.getScrollableNode(), share * rowHeight) - screenHeight / 2))
 }
 
 /** Moves the list to its target, follows live messages only from the end, and reports what has been on screen. */
@@ -70,7 +79,7 @@ export function useReadingPlace(list: RefObject<FlashListRef<ChatRow> | null>, o
     held.current = to
     moving.current++
     endSeen.current = to.as === 'end' ? to.id : undefined
-    void scrollTo(list.current, rows, to).then(() => {
+    void scrollTo(list.current, rows, to, () => held.current !== to || !list.current).then(() => {
       moving.current--
       setMovesDone((count) => count + 1)
     })
