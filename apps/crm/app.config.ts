@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
+const appId = process.env.APP_ID ?? 'app.leadcrm'
+
 const config: ExpoConfig = {
   name: 'Lead CRM',
   slug: 'leadcrm',
@@ -7,9 +9,17 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.leadcrm', supportsTablet: true },
-  // Without the permission, Android 12 and later can ring a reminder an hour late. expo-notifications does not declare it.
-  android: { package: 'app.leadcrm', permissions: ['android.permission.SCHEDULE_EXACT_ALARM'] },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Reach a Lead CRM server on your own network.' },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Without it, Android 12 and later can ring a reminder an hour late. expo-notifications does not declare it.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
