@@ -39,7 +39,7 @@ export function dismissBanner(leadId?: string): void {
 }
 
 /** The ids that no tab or earlier run has claimed. */
-async function claim(ids: string[]): Promise<string[]> {
+export async function claim(ids: string[]): Promise<string[]> {
   let fresh = ids
   await updateShownPushes((shown) => {
     const known = new Set(shown)

@@ -32,7 +32,7 @@ export interface Synced {
   missed: AgendaItem[]
 }
 
-function noticeFor(item: AgendaItem): ReminderNotice {
+export function noticeFor(item: AgendaItem): ReminderNotice {
   return { task_id: item.task_id, remind_at: item.remind_at, lead_id: item.lead_id, ...reminderWords(item) }
 }
 

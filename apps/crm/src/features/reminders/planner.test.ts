@@ -1,5 +1,5 @@
 import { type AgendaItem, reminderWords, ringKey } from '@leadcrm/contract/reminders'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import type { DeviceNotice } from '@/platform/reminder-scheduler.types'
 import { type DeviceState, NO_RINGS, planReminders } from './planner'
 
@@ -43,6 +43,16 @@ test('what is set right is left alone; new words or a renewal set it again', () 
   expect(plan([task], { pending })).toMatchObject({ schedule: [], cancel: [], showNow: [] })
   expect(plan([task], { pending, renew: true }).schedule).toEqual([task])
   expect(plan([{ ...task, lead_name: 'Dana R.' }], { pending })).toMatchObject({ schedule: [{}], cancel: [] })
+})
+
+test('a change of time zone moves no reminder', () => {
+  onTestFinished(() => void vi.unstubAllEnvs())
+  const task = item('a', 90)
+  vi.stubEnv('TZ', 'America/Chicago')
+  const { schedule, memory } = plan([task])
+  vi.stubEnv('TZ', 'Asia/Tokyo')
+  const arrived = plan([task], { pending: schedule.map(notice), memory, renew: true })
+  expect(arrived).toMatchObject({ schedule: [{ remind_at: '2027-03-12T16:30:00.000Z' }], cancel: [], showNow: [] })
 })
 
 test('a snooze clears the notification that is shown, and sets the new time', () => {

@@ -73,17 +73,22 @@ async function claimDue(backend: Backend): Promise<Claim[]> {
       .selectFrom('relay_posts')
       .innerJoin('pushes', 'pushes.seq', 'push_seq')
       .innerJoin('sessions', 'sessions.id', 'relay_posts.session_id')
+      .leftJoin('tasks', (join) =>
+        join.onRef('tasks.id', '=', 'pushes.task_id').onRef('tasks.remind_at', '=', 'pushes.remind_at'),
+      )
       .selectAll('pushes')
-      .select(['sessions.id as device', 'push_token', 'push_platform', 'attempts'])
-      .where('due_at', '<=', now)
-      .orderBy('due_at')
+      .select(['sessions.id as device', 'push_token', 'push_platform', 'attempts', 'tasks.unanswered'])
+      .where('relay_posts.due_at', '<=', now)
+      .orderBy('relay_posts.due_at')
       .orderBy('push_seq')
       .limit(MOST_PER_POST)
       .execute()
     const claims: Claim[] = []
     for (const row of due) {
       const { seq: pushSeq, device: sessionId, push_token: token, push_platform: platform, attempts } = row
-      const reachable = token && (platform === 'ios' || platform === 'android')
+      // A reminder that was dealt with while the relay was down must not ring afterwards.
+      const moot = row.type === 'reminder' && !row.unanswered
+      const reachable = !moot && token && (platform === 'ios' || platform === 'android')
       if (reachable)
         claims.push({ id: `${row.id}.${sessionId}`, token, platform, push: toPush(row), pushSeq, sessionId, attempts })
       await reschedule(db, { pushSeq, sessionId, attempts }, reachable ? shifted(now, CLAIM_LASTS) : null)

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import type { ServerResponse } from 'node:http'
 import { afterAll, expect, onTestFinished, test } from 'vitest'
 import { serverForTests } from '../../../test/harness'
 import { startMockRelay } from '../../../test/mock-relay'
@@ -103,6 +104,19 @@ test('at its time, it is pushed to the assignee’s devices that have not armed 
   await member.patch(`/leads/${lead.id}`, { version: lead.version, status: 'lost' })
   await expect.poll(() => [armed!.events.length, colleague!.events.length]).toEqual([1, 1])
   expect([armed!.pushes, colleague!.pushes, relay.sentTo(tokens[0])]).toEqual([[], [], []])
+})
+
+test('a push that the relay failed to take is not sent again once its task is done', async () => {
+  const { owner, add, pathOf } = await withLead()
+  const token = randomUUID()
+  await owner.put('/push-token', { token, platform: 'android' })
+  const [finished] = [await add('Finished', 1), await add('Still open', 1)]
+  const post = new Promise<ServerResponse>((hold) => relay.next.push(hold))
+  server.clock.advance(2 * MINUTE)
+  await expect.poll(() => relay.sentTo(token)).toHaveLength(2)
+  await owner.patch(pathOf(finished), { done: true })
+  ;(await post).writeHead(502).end()
+  await expect.poll(() => relay.sentTo(token).slice(2)).toMatchObject([{ title: 'Still open' }])
 })
 
 test('it rings late after downtime, once with two servers, and not 60 days early', async () => {
