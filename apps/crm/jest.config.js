@@ -13,6 +13,8 @@ function project({ watchPlugins: _watchPlugins, ...preset }) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Its source, as Metro picks it: the compiled copy hides its gestures from the worklets plugin.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
       // Socket.IO's transports as Metro picks them: on the global WebSocket, which a test can cut.
       '^(\\.\\.?/.*)\\.node\\.js$': '$1.js',
     },

@@ -50,10 +50,10 @@ export class ActivityPane {
     await this.sheet.getByRole('button', { name: action }).click()
   }
 
-  /** Axe, and 44 points for every button and choice. Links within a sentence are exempt, as in WCAG. */
+  /** Axe, and 44 points for every control. Links within a sentence are exempt, as in WCAG. */
   async expectUsable(within: Locator) {
     await this.crm.expectAccessible()
-    const controls = within.locator('button, input[type=datetime-local], [role=radio], [role=checkbox], [role=switch]')
+    const controls = within.locator('button, input, textarea, [role=radio], [role=checkbox], [role=switch]')
     const sizes = await controls.evaluateAll((all: HTMLElement[]) =>
       all.map(({ offsetWidth, offsetHeight, outerHTML }) => ({ side: Math.min(offsetWidth, offsetHeight), outerHTML })),
     )

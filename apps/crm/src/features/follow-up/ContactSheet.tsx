@@ -102,6 +102,7 @@ export function ContactSheet({ lead, request }: ContactSheetProps): ReactNode {
             value={next.title}
             error={errors.title}
             onChangeText={(title) => change({ next: { ...next, title } })}
+            style={{ minHeight: size.target }}
           />
           <DateTimeField
             label="Due"

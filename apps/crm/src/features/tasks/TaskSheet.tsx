@@ -12,6 +12,7 @@ import { closeSheet, quoteFieldsOf, type SheetRequest } from '@/features/follow-
 import { useDraftForm } from '@/features/follow-up/use-draft-form'
 import { formatMoment } from '@/lib/time'
 import { useNow } from '@/lib/use-now'
+import { size } from '@/theme/tokens'
 import { DueField } from './DueField'
 import { tomorrowMorning } from './quick-times'
 import { createTask, editsTo, patchTask, undoPatch } from './task-actions'
@@ -77,6 +78,7 @@ export function TaskSheet({ request }: { request: SheetRequest & { kind: 'task' 
         value={draft.title}
         error={triedAt || draft.title.trim() ? errors.title : undefined}
         onChangeText={(title) => change({ title })}
+        style={{ minHeight: size.target }}
       />
       {draft.title !== draft.base?.title && (
         <TypedTime title={draft.title} dueAt={draft.due_at} now={now} onAccept={change} />
