@@ -52,6 +52,8 @@ const controls: Record<string, (input: any) => Promise<unknown>> = {
 }
 
 const control = createServer(async (request, response) => {
+  // A test that was busy compiling would not notice an idle connection closing, and would use it again.
+  response.setHeader('connection', 'close')
   try {
     const answer = await controls[request.url!.slice(1)]!(JSON.parse((await text(request)) || '{}'))
     response.setHeader('content-type', 'application/json').end(JSON.stringify(answer ?? {}))
