@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs'
+import { Platform } from 'react-native'
 import { FILE_PACKAGES, files } from './fakes/files'
 import { network, real } from './fakes/network'
 import { opened } from './fakes/system'
@@ -64,6 +65,8 @@ test('checks 8 and 9: a 30 MB PDF is refused on the phone, and a 2 MB photo arri
 
   await press(/PNG · 2 MB/)
   await press('Open')
-  await waitFor(() => expect(files.handedOver).toEqual([expect.stringMatching(/\/Toit été\.png$/)]))
-  expect(photo.equals(files.stored.get(files.handedOver[0]!)!)).toBe(true)
+  await waitFor(() => expect(opened).toHaveLength(2))
+  const [, how, copy] = /^(\S+) (.*\/Toit été\.png)$/.exec(opened[1]!)!
+  expect(how).toBe(Platform.OS === 'ios' ? 'share' : 'android.intent.action.VIEW')
+  expect(photo.equals(files.stored.get(copy!)!)).toBe(true)
 })

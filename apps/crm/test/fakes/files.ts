@@ -1,4 +1,5 @@
 import { network, real } from './network'
+import { opened } from './system'
 
 interface Asset {
   uri: string
@@ -13,8 +14,6 @@ export const files = {
   cameraAllowed: true,
   /** While set, an upload stops halfway until this settles. */
   halfway: null as Promise<unknown> | null,
-  /** The files that were handed to another app. */
-  handedOver: [] as string[],
 }
 
 const joined = (parts: (string | { uri: string })[]) =>
@@ -80,8 +79,5 @@ export const FILE_PACKAGES = {
     requestCameraPermissionsAsync: async () => ({ granted: files.cameraAllowed }),
     UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   },
-  'expo-sharing': { shareAsync: async (uri: string) => void files.handedOver.push(uri) },
-  'expo-intent-launcher': {
-    startActivityAsync: async (_action: string, { data }: any) => void files.handedOver.push(data),
-  },
+  'expo-sharing': { shareAsync: async (uri: string) => void opened.push(`share ${uri}`) },
 }
