@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 import { FILE_PACKAGES, files } from './fakes/files'
 import { network, real } from './fakes/network'
 import { opened } from './fakes/system'
-import { launch, press, screen, signIn, waitFor } from './harness/phone'
+import { appModule, launch, press, screen, signIn, waitFor } from './harness/phone'
 import { elsewhere, newTeam, sendChat } from './harness/stage'
 
 for (const [name, fake] of Object.entries(FILE_PACKAGES)) jest.doMock(name, () => fake)
@@ -69,4 +69,7 @@ test('checks 8 and 9: a 30 MB PDF is refused on the phone, and a 2 MB photo arri
   const [, how, copy] = /^(\S+) (.*\/Toit été\.png)$/.exec(opened[1]!)!
   expect(how).toBe(Platform.OS === 'ios' ? 'share' : 'android.intent.action.VIEW')
   expect(photo.equals(files.stored.get(copy!)!)).toBe(true)
+
+  await appModule<typeof import('@/features/session/session')>('@/features/session/session').signOut()
+  expect(files.stored.has(copy!)).toBe(false)
 })

@@ -11,15 +11,11 @@ import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { Sheet } from '@/components/ui/Sheet'
 import { Txt } from '@/components/ui/Txt'
-import { onSignOut } from '@/features/session/sign-out-hooks'
 import { formatMoment } from '@/lib/time'
 import { useNow } from '@/lib/use-now'
 import { deviceFiles } from '@/platform/files'
 import { useWide } from '@/theme/use-theme'
 import { onServer, typeAndSize } from './file-facts'
-
-onSignOut(deviceFiles.forgetOpened)
-onSignOut(async () => void (await Image.clearDiskCache()))
 
 /** One file. It asks about deleting in place, since iOS cannot show one sheet while another is leaving. */
 export function FileSheet({ file, onClose }: { file: Attachment; onClose: () => void }): ReactNode {

@@ -28,7 +28,7 @@ function Tab({ destination }: { destination: Destination }): ReactNode {
   const { label, icon, badge, current } = destination
   const tone = current ? 'text' : 'secondary'
   return (
-    <Tappable {...linkTo(destination)} feedback="fade" frameStyle={styles.frame} style={styles.tab}>
+    <Tappable {...linkTo(destination)} frameStyle={styles.frame} style={styles.tab}>
       <Icon glyph={icon} size={22} tone={tone} />
       <Txt
         variant="badge"
