@@ -74,6 +74,7 @@ function ToastCard({ message, actions }: ShownToast): ReactNode {
           variant="plain"
           tone="inverse"
           label={action.label}
+          style={styles.action}
           onPress={() => {
             hideToast()
             action.onPress()
@@ -96,6 +97,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
+  action: { minHeight: 30, marginLeft: space.xs, borderWidth: 1, borderColor: colors.secondary },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, padding: space.sm },
 }))

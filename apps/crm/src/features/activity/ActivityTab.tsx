@@ -7,7 +7,7 @@ import PhoneCall from 'lucide-react-native/icons/phone-call'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { loadMore, MoreRows } from '@/components/common/MoreRows'
 import { QueryFallback } from '@/components/common/QueryFallback'
 import { Banner } from '@/components/ui/Banner'
@@ -41,12 +41,21 @@ const EMPTY = {
   event: { icon: History, message: 'Nothing has changed yet.' },
 }
 
+const ICONS_FIT_FROM = 390
+
 export function ActivityTab({ lead }: { lead: Lead }): ReactNode {
   const wide = useWide()
+  const { width, fontScale } = useWindowDimensions()
+  const cramped = width / fontScale < ICONS_FIT_FROM
   const { task, note } = useLocalSearchParams<{ task?: string; note?: string }>()
   const target: LinkTarget | null = task ? { kind: 'task', id: task } : note ? { kind: 'note', id: note } : null
   const add = (kind: 'note' | 'task' | 'contact', label: string, icon: Glyph): ReactNode => (
-    <Button label={label} icon={icon} grow={!wide} onPress={() => openSheet({ kind, leadId: lead.id })} />
+    <Button
+      label={label}
+      icon={cramped ? undefined : icon}
+      grow={!wide}
+      onPress={() => openSheet({ kind, leadId: lead.id })}
+    />
   )
   return (
     <>
@@ -70,10 +79,13 @@ function ActivityList({ lead, target }: { lead: Lead; target: LinkTarget | null 
   const { rows, awaited, history, targetGone } = useActivity(lead.id, only, target)
 
   const targetIndex = rows.findIndex(({ id }) => id === target?.id)
+  const arrived = useRef(false)
   const reachable = drawn && targetIndex >= 0
   const showTarget = useEffectEvent(() => list.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.2 }))
   useEffect(() => {
-    if (reachable) void showTarget()
+    if (!reachable || arrived.current) return
+    arrived.current = true
+    void showTarget()
   }, [reachable])
 
   const filter = (kind: ActivityKind | undefined): void => {

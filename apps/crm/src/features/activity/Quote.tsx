@@ -27,6 +27,7 @@ export function QuoteLink({ of }: { of: Pick<Note, 'lead_id' | 'message_id' | 'q
       href={leadHref(lead_id, { tab: 'transcript', message: message_id })}
       aria-label={`Show in chat: ${quote}`}
       feedback="row"
+      frameStyle={{ paddingVertical: space.xs }}
     >
       <Quote text={quote} />
     </Tappable>

@@ -3,6 +3,7 @@ import type { Lead } from '@leadcrm/contract/leads'
 import { type ContactOutcome, contactOutcome, newNote, OUTCOME_LABELS } from '@leadcrm/contract/notes'
 import { shorten } from '@leadcrm/contract/text'
 import { type ReactNode, useState } from 'react'
+import { Keyboard } from 'react-native'
 import { ChipGroup } from '@/components/ui/Chip'
 import { DateTimeField } from '@/components/ui/DateTimeField'
 import { Field } from '@/components/ui/Field'
@@ -62,6 +63,7 @@ export function ContactSheet({ lead, request }: ContactSheetProps): ReactNode {
 
   const save = (): void => {
     setTriedAt(Date.now())
+    Keyboard.dismiss()
     if (Object.keys(check(Date.now())).length > 0) return
     form.submit(() => logContact(lead, draft, openTask?.id === draft.completes ? openTask : undefined))
   }

@@ -20,6 +20,8 @@ export function NoteField({ error, minHeight = 112, ...field }: NoteFieldProps):
   const maxHeight = useWindowDimensions().height * SHARE_OF_SCREEN
   // A phone's field grows by itself, and a browser's has to be told.
   const [height, setHeight] = useState<number>()
+  // A browser would put the caret before text that is already there.
+  const [atEnd] = useState({ start: field.value.length, end: field.value.length })
   const length = codePointLength(field.value.trim())
   const count = `${length.toLocaleString()} / ${LIMITS.noteLength.toLocaleString()}`
   const excess = length - LIMITS.noteLength
@@ -27,6 +29,7 @@ export function NoteField({ error, minHeight = 112, ...field }: NoteFieldProps):
     <TextField
       {...field}
       multiline
+      selection={Platform.OS === 'web' && field.autoFocus ? atEnd : undefined}
       error={excess > 0 ? `${count}. Too long to save: take out ${excess.toLocaleString()}.` : error}
       hint={length >= COUNTED_FROM ? count : undefined}
       onContentSizeChange={({ nativeEvent }) => Platform.OS === 'web' && setHeight(nativeEvent.contentSize.height)}

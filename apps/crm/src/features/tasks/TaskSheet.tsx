@@ -1,6 +1,6 @@
 import { remindAt } from '@leadcrm/contract/tasks'
 import { type ReactNode, useState } from 'react'
-import { Platform } from 'react-native'
+import { Keyboard, Platform } from 'react-native'
 import { useMe, useMembers } from '@/api/account-queries'
 import { ChipGroup } from '@/components/ui/Chip'
 import { Field } from '@/components/ui/Field'
@@ -61,7 +61,10 @@ export function TaskSheet({ request }: { request: SheetRequest & { kind: 'task' 
   const submit = (): void => {
     const { due_at } = draft
     setTriedAt(Date.now())
-    if (!due_at || Object.keys(checkTask(draft, Date.now())).length > 0) return
+    const wrong = checkTask(draft, Date.now())
+    // The keyboard may be hiding the field that is to blame.
+    if (!wrong.title) Keyboard.dismiss()
+    if (!due_at || Object.keys(wrong).length > 0) return
     if (draft.base && !form.unsaved) return closeSheet()
     form.submit(() => save(request.leadId, draft, due_at))
   }
