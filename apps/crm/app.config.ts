@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { withDangerousMod } from 'expo/config-plugins'
 
 const appId = process.env.APP_ID ?? 'app.leadcrm'
 
@@ -16,6 +17,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    // The offline copy of the leads stays on the phone.
+    allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Without it, Android 12 and later can ring a reminder an hour late. expo-notifications does not declare it.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -24,7 +27,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-notifications',
     'expo-background-task',
     [
@@ -40,4 +43,15 @@ const config: ExpoConfig = {
   extra: { backendUrl: process.env.BACKEND_URL },
 }
 
-export default config
+/** Runs only when a native project is made, so that no store build lacks its server. */
+function requiringBackend(base: ExpoConfig, platform: 'ios' | 'android'): ExpoConfig {
+  return withDangerousMod(base, [
+    platform,
+    (project) => {
+      if (/^https?:\/\/.+\/api\/?$/.test(process.env.BACKEND_URL ?? '')) return project
+      throw new Error("Set BACKEND_URL to the server's address, ending in /api")
+    },
+  ])
+}
+
+export default requiringBackend(requiringBackend(config, 'ios'), 'android')

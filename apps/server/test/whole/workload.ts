@@ -7,8 +7,8 @@ import { type Login, provisionTeam } from '../team'
 import { textFile } from './operations'
 
 /** A team in the store that `env` names, signed in to whichever server process `url` gives at the time. */
-export async function teamAt(env: Record<string, string>, url: () => string) {
-  const backend = await openBackend(readSettings(env))
+export async function teamAt(env: Record<string, string>, url: () => string, clock = Date.now) {
+  const backend = await openBackend(readSettings(env), { clock })
   const team = await provisionTeam(backend).finally(backend.store.close)
   const signIn = async ({ email, password }: Login) =>
     clientOf(url, (await clientOf(url).post('/auth/sign-in', { email, password })).body.access_token)
