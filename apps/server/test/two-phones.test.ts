@@ -127,12 +127,12 @@ const step = fc.oneof(
   { weight: 4, arbitrary: fc.record({ do: kind('wait'), minutes: fc.integer({ min: 1, max: 6 }) }) },
   { weight: 1, arbitrary: fc.record({ do: kind('swipe'), phone }) },
 )
-const skew = fc.constantFrom(0, 0, -3, 3)
+const skew = fc.constantFrom(0, -3, 3)
 const story = fc.record({
   steps: fc.array(step, { minLength: 25, maxLength: 40 }),
   sameUser: fc.boolean(),
   skews: fc.tuple(skew, skew),
-  toBeginWith: fc.constantFrom(4, 4, 4, 66),
+  toBeginWith: fc.constantFrom(12, 12, 12, 66),
   serverRestartsAt: fc.nat(120),
 })
 
@@ -196,6 +196,7 @@ test('through edits, syncs, restarts and clock moves, two phones arm the soonest
     }
 
     await add(Array.from({ length: toBeginWith }, (_, index) => 2 + index))
+    for (const each of phones) await each.sync('up', true)
     for (const [index, next] of steps.entries()) {
       holdClock()
       if (index === serverRestartsAt) await server.restart()
