@@ -1,6 +1,6 @@
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
@@ -15,14 +15,24 @@ import { themedStyles, useWide } from '@/theme/use-theme'
 import { dismissRings, useUnanswered } from './agenda'
 import { finishRung, openRung, snoozeRung } from './answers'
 
+const DOUBLE_TAP_MS = 500
+
 /** The latest reminder that waits for an answer. It stays, so it has a place in the page and covers nothing. */
 export function RingBanner(): ReactNode {
   const styles = useStyles()
   const wide = useWide()
   const now = useNow()
   const waiting = useUnanswered()
+  const finishedAt = useRef(0)
   const [rung] = waiting
   if (!useIsFrontTab() || !rung) return null
+
+  // The next reminder takes this one's place at once, right under the second half of a double tap.
+  const finish = (): void => {
+    if (Date.now() - finishedAt.current < DOUBLE_TAP_MS) return
+    finishedAt.current = Date.now()
+    void finishRung(rung)
+  }
   const others = waiting.length - 1
   const dismiss = (
     <IconButton
@@ -50,7 +60,7 @@ export function RingBanner(): ReactNode {
       <View style={styles.answers}>
         {others > 0 && <Button variant="plain" label={`${others} more`} href="/reminders" />}
         <Button label="Snooze" grow={!wide} style={styles.snooze} onPress={() => void snoozeRung(rung)} />
-        <Button variant="primary" label="Done" grow={!wide} onPress={() => void finishRung(rung)} />
+        <Button variant="primary" label="Done" grow={!wide} onPress={finish} />
       </View>
       {wide && dismiss}
     </View>
