@@ -165,6 +165,10 @@ test('live messages move only a reader who is at the end, and a chat reopens at 
   const chat = new ChatPane(page)
   const lead = await account.sendChat()
   const append = (count: number, from: number) => account.updateChat(lead.id, { messages: lines(count, from) })
+  const untilAllSeen = async () => {
+    const { last_arrival } = await account.api(account.owner, 'GET', `/leads/${lead.id}/transcript/summary`)
+    await expect.poll(() => chat.hasStored('seen-messages', `",${last_arrival}]`)).toBe(true)
+  }
   // Refused until the first click, so that only Retry can bring the chat.
   await page.addInitScript(() => addEventListener('click', () => (window.name = 'clicked'), true))
   await page.route('**/transcript?*', async (route) =>
@@ -180,8 +184,10 @@ test('live messages move only a reader who is at the end, and a chat reopens at 
 
   await append(3, 1)
   await expect(chat.line('Line 3')).toBeInViewport()
+  await untilAllSeen()
   await append(27, 4)
   await expect(chat.line('Line 30')).toBeInViewport({ ratio: 1 })
+  await untilAllSeen()
 
   await chat.scrollUntil('top', 'Line 1')
   await expect(crm.button('Go to the last message')).toBeVisible()
@@ -191,12 +197,12 @@ test('live messages move only a reader who is at the end, and a chat reopens at 
   expect(await chat.line('Line 2').boundingBox()).toEqual(place)
   await crm.button('2 new messages').click()
   await expect(chat.line('Line 32')).toBeInViewport({ ratio: 1 })
+  await untilAllSeen()
   await append(1, 33)
   await expect(chat.line('Line 33')).toBeInViewport({ ratio: 1 })
 
   await test.step('reading the lead is not reading its chat', async () => {
-    const { items } = await account.api(account.owner, 'GET', `/leads/${lead.id}/transcript`)
-    await expect.poll(() => chat.hasStored('seen-messages', `",${items.at(-1).arrival}]`)).toBe(true)
+    await untilAllSeen()
     await crm.tab('Files')
     await append(30, 34)
     await expect.poll(async () => (await account.api(account.owner, 'GET', `/leads/${lead.id}`)).unread).toBe(false)

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react'
 import { Animated, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { loadMore, MoreRows } from '@/components/common/MoreRows'
-import { Button } from '@/components/ui/Button'
+import { NewsPill } from '@/components/ui/NewsPill'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { useSeen } from '@/lib/use-seen'
@@ -100,7 +100,7 @@ function JumpButton({ news, onPress }: { news: string | undefined; onPress: () =
       style={{ alignSelf: news ? 'center' : 'flex-end', transform: [{ translateY: between(shown, space.md, 0) }] }}
     >
       {news ? (
-        <Button variant="primary" icon={ArrowDown} label={news} onPress={onPress} style={styles.pill} />
+        <NewsPill icon={ArrowDown} label={news} onPress={onPress} />
       ) : (
         <Tappable aria-label="Go to the last message" feedback="fade" onPress={onPress} style={styles.disc}>
           <Icon glyph={ArrowDown} tone="text" />
@@ -114,13 +114,6 @@ const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, borderTopWidth: 1, borderColor: 'transparent' },
   ruled: { borderColor: colors.hairline },
   corner: { position: 'absolute', pointerEvents: 'box-none' },
-  pill: {
-    minHeight: 36,
-    paddingHorizontal: space.md,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-    boxShadow: floatingShadow,
-  },
   disc: {
     alignSelf: 'center',
     padding: space.sm,

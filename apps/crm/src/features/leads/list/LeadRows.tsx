@@ -3,11 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { type ReactElement, type ReactNode, useRef, useState } from 'react'
 import { Animated, type NativeScrollEvent, type NativeSyntheticEvent, Platform, View } from 'react-native'
-import { Button } from '@/components/ui/Button'
+import { NewsPill } from '@/components/ui/NewsPill'
 import { useHotkeys } from '@/lib/use-hotkeys'
 import { useNow } from '@/lib/use-now'
 import { between, useSpring } from '@/theme/motion'
-import { floatingShadow, radius, space } from '@/theme/tokens'
+import { space } from '@/theme/tokens'
 import { themedStyles } from '@/theme/use-theme'
 import { useWebsiteLabels } from '../lead-queries'
 import { applyOrder, extendOrder, type HeldOrder, holdOrder } from './held-order'
@@ -107,21 +107,14 @@ function ArrivalsButton({ arrivals, onPress }: { arrivals: Lead[]; onPress: () =
   const label = count === 0 ? 'Updated leads' : `${count} new ${count === 1 ? 'lead' : 'leads'}`
   return (
     <Animated.View style={[styles.arrivals, { transform: [{ translateY: between(shown, -space.md, 0) }] }]}>
-      <Button variant="primary" icon={ArrowUp} label={label} onPress={onPress} style={styles.pill} />
+      <NewsPill icon={ArrowUp} label={label} onPress={onPress} />
     </Animated.View>
   )
 }
 
-const useStyles = themedStyles((colors, wide) => ({
+const useStyles = themedStyles((_colors, wide) => ({
   frame: { flex: 1 },
   // On a phone, the last row can be scrolled clear of the floating button.
   content: { paddingBottom: wide ? 0 : 80 },
   arrivals: { position: 'absolute', top: space.sm, alignSelf: 'center' },
-  pill: {
-    minHeight: 36,
-    paddingHorizontal: space.md,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-    boxShadow: floatingShadow,
-  },
 }))
