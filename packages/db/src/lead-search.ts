@@ -17,14 +17,13 @@ export function searchTextHolds(dialect: DialectName, pattern: string): RawBuild
   return dialect === 'sqlite' ? sql`instr(leads.search_text, ${pattern}) > 0` : sql`leads.search_text like ${pattern}`
 }
 
-/** `candidates` comes from `findCandidates`. */
+/** SQLite only. `candidates` is a JSON array of `seq`. */
 export function isCandidate(candidates: string): RawBuilder<SqlBool> {
   return sql`leads.seq in (select value from json_each(${candidates}))`
 }
 
-/** On SQLite, the few leads that can match, from the trigram index. Undefined when it cannot narrow the search. */
+/** SQLite only: the few leads that can match, from the trigram index. Undefined when it cannot narrow the search. */
 export async function findCandidates(scope: AccountScope, alternatives: SearchTerms): Promise<string | undefined> {
-  if (scope.connection.dialect !== 'sqlite') return undefined
   const indexed = alternatives.map((terms) => terms.filter((term) => Array.from(term).length >= 3))
   if (indexed.some((terms) => terms.length === 0)) return undefined
   const match = indexed.map((terms) => `(${terms.map(quoted).join(' ')})`).join(' OR ')

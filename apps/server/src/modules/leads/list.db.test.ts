@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto'
 import { fold } from '@leadcrm/contract/text'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { serverForTests } from '../../../test/harness'
+import { insertLead } from './rows'
 
 const server = await serverForTests()
+const BLANK_LEAD = { source: 'chat', created_by: 'operator', status: 'new', email: null, phone: null, company: null }
 
 test('search ignores case, accents and the punctuation of phones, and treats wildcards as text', async () => {
   const { owner, chat } = await server.team()
@@ -58,6 +61,26 @@ test('any filter, search and page size lists exactly the matching leads, newest 
     }),
     { seed: 2, numRuns: 40 },
   )
+})
+
+test('a search that walks a long list finds the matches at every depth, once', async () => {
+  const { owner, websites, account_id } = await server.team()
+  const wanted = [0, 1, 99, 100, 101, 1599, 1600].map((n) => `Qi ${n}`)
+  await server.backend().write(account_id, async (change) => {
+    for (let n = 0; n <= 1600; n++) {
+      const name = wanted.includes(`Qi ${n}`) ? `Qi ${n}` : `Al ${n}`
+      await insertLead(change, {
+        ...BLANK_LEAD,
+        id: randomUUID(),
+        website_id: websites[0].id,
+        name,
+        created_at: change.now,
+      })
+    }
+  })
+  for (const limit of [1, 50]) {
+    expect((await owner.all(`/leads?q=qi&limit=${limit}`)).map(({ name }) => name)).toEqual(wanted.toReversed())
+  }
 })
 
 test('a lead that moves to the top between pages leaves no gap', async () => {
