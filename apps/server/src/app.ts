@@ -1,11 +1,10 @@
-import { createServer } from 'node:http'
 import { type Backend, type BackendOptions, openBackend } from './core/backend'
 import { type Job, repeat } from './core/jobs'
 import { localUrl, type Settings } from './core/settings'
-import { HOUR, MINUTE } from './core/time'
+import { HOUR } from './core/time'
 import { API_PREFIX, apiHandler } from './http/api'
 import { healthRoute } from './http/health'
-import { drain, listen } from './http/listen'
+import { createDrain, createHttpServer, listen } from './http/listen'
 import { withOpenApi } from './http/openapi'
 import type { Route } from './http/route'
 import { webHandler } from './http/web'
@@ -94,11 +93,10 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const api = apiHandler(backend, guards, allRoutes(backend))
   const web = webHandler(options.webFolder)
 
-  // Idle connections outlast a reverse proxy's usual minute, so it never reuses one that is being closed.
-  // A large file over a weak mobile signal needs more than Node's five minutes.
-  const server = createServer({ keepAliveTimeout: 65_000, requestTimeout: 15 * MINUTE }, (request, response) =>
+  const server = createHttpServer((request, response) =>
     (request.url?.startsWith(`${API_PREFIX}/`) ? api : web)(request, response),
   )
+  const drain = createDrain(server)
   try {
     await options.beforeListening?.(backend)
     backend.settings.port = await listen(server, settings)
@@ -117,7 +115,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       await Promise.all(jobs.map((job) => job.stop()))
       // Events of the last requests stay in the outbox, and go out when clients have reconnected.
       await outbox.stop()
-      await Promise.all([drain(server), sockets.close()])
+      await Promise.all([drain(), sockets.close()])
       await backend.store.close()
     },
   }

@@ -10,10 +10,17 @@ export const idParams = z.object({ id: idField })
 
 const INSTANT_MESSAGE = 'Use an ISO 8601 time with an offset, such as 2027-03-12T14:00:00Z'
 
+/** ISO 8601 lets a time leave out its seconds, and an offset its minutes or its colon. */
+const SHORT_FORMS = /(T\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/
+
+function inFull(_all: string, time: string, seconds = ':00', offsetHours?: string, offsetMinutes = '00'): string {
+  return `${time}${seconds}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`
+}
+
 /** Any offset in, UTC with milliseconds out. Stored instants therefore compare correctly as text. */
 export const instantField = z
   .string(INSTANT_MESSAGE)
-  .overwrite((text: string) => text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .overwrite((text: string) => text.replace(SHORT_FORMS, inFull))
   .meta({ format: 'date-time' })
   .pipe(z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }))
   .transform((text: string) => new Date(text).toISOString())

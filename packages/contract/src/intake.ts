@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idField, instantField, literalText, optionalText, requiredText } from './fields'
+import { idField, instantField, literalText, optionalText } from './fields'
 import { LIMITS } from './limits'
 import { sender } from './transcript'
 
@@ -10,11 +10,17 @@ const numberAsText = z.number().transform(String)
 
 /** Whatever the visitor typed is kept: a lead is never refused for a bad phone or email. */
 function contactField(label: string) {
-  return z.union([optionalText(label, LIMITS.detailsLength), numberAsText], `${label} must be text`).optional()
+  return z
+    .union([z.string(), numberAsText], `${label} must be text`)
+    .nullish()
+    .pipe(optionalText(label, LIMITS.detailsLength))
 }
 
+/** Reading a long number rounds it, and neighbours would pass for repeats. Such a message counts as having no id. */
+const numericId = z.number().transform((id: number) => (Math.abs(id) <= Number.MAX_SAFE_INTEGER ? String(id) : null))
+
 const incomingMessage = z.object({
-  id: z.union([requiredText('Message id', 200), numberAsText], 'Message id must be text').nullish(),
+  id: z.union([z.string(), numericId], 'Message id must be text').nullish().pipe(optionalText('Message id', 200)),
   sender,
   sender_name: optionalText('Sender name', LIMITS.nameLength),
   text: literalText('Message', LIMITS.messageLength),

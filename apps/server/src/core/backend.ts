@@ -100,5 +100,7 @@ export async function openBackend(settings: Settings, options: BackendOptions = 
 
 /** Database errors carry the row that failed in their other properties. */
 function withoutValues(error: NodeJS.ErrnoException): object {
-  return { code: error.code, stack: error.stack }
+  // fetch says only "fetch failed", and keeps the reason in its cause.
+  const cause = error.cause instanceof Error ? withoutValues(error.cause) : undefined
+  return { code: error.code, stack: error.stack, cause }
 }

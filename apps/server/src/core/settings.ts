@@ -7,6 +7,7 @@ function wholeNumber(most: number, expected: string) {
 
 const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+  .refine((url: string) => !/^[^/]*\/\/[^/]*@/.test(url), 'must not hold a user name or password')
   .transform((url: string) => url.replace(/\/+$/, ''))
 
 const environment = z.object({

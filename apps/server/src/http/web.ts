@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs'
 import type { ServerResponse } from 'node:http'
+import type { Readable } from 'node:stream'
 import sirv from 'sirv'
-import type { RequestHandler } from './api'
+import { API_PREFIX, type RequestHandler } from './api'
 
 // React Native for Web writes its style sheets at run time, so inline styles must be allowed. Scripts are not.
 const CONTENT_SECURITY_POLICY = [
@@ -17,6 +18,9 @@ const CONTENT_SECURITY_POLICY = [
 
 const NAMED_BY_CONTENT = /^\/(_expo\/static|assets)\//
 
+const AS_JSON = { 'content-type': 'application/json; charset=utf-8' }
+const NO_ROUTE = JSON.stringify({ code: 'not_found', message: `Route not found. The API is below ${API_PREFIX}.` })
+
 /** Serves the web CRM. Any path that is no file gets the page, whose router takes it from there. */
 export function webHandler(folder: string | undefined): RequestHandler {
   if (!folder || !existsSync(folder)) {
@@ -29,6 +33,7 @@ export function webHandler(folder: string | undefined): RequestHandler {
     brotli: true,
     // pnpm's folder, with its leading dot, is part of every font's path.
     dotfiles: true,
+    ignores: NAMED_BY_CONTENT.source,
     setHeaders(response: ServerResponse, pathname: string): void {
       response.setHeader('cache-control', NAMED_BY_CONTENT.test(pathname) ? 'max-age=31536000, immutable' : 'no-cache')
       response.setHeader('content-security-policy', CONTENT_SECURITY_POLICY)
@@ -36,5 +41,16 @@ export function webHandler(folder: string | undefined): RequestHandler {
       response.setHeader('referrer-policy', 'same-origin')
     },
   })
-  return (request, response) => serve(request, response)
+  return (request, response) => {
+    // A chat service that left out the prefix must not take the page's 200 for a stored lead.
+    if (request.method !== 'GET' && request.method !== 'HEAD') return response.writeHead(404, AS_JSON).end(NO_ROUTE)
+    // sirv throws on a backward range. These files are small, and a server may always send one whole.
+    delete request.headers.range
+    // Nor does it watch its files, which an upgrade can remove under a running server.
+    response.on('pipe', (file: Readable) => {
+      file.on('error', () => response.destroy())
+      response.on('close', () => file.destroy())
+    })
+    serve(request, response)
+  }
 }

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs'
+import { existsSync, readdirSync, statSync } from 'node:fs'
 import path from 'node:path'
 import { afterAll, expect, test } from 'vitest'
 import { clientOf } from '../client'
@@ -27,7 +27,10 @@ test('a backup taken under load restores to the same leads and files', async ({ 
   await Promise.all(load)
 
   const restoredEnv = { ...spare, DATA_DIR: path.join(spare.DATA_DIR, 'restored') }
+  const written = statSync(backup).mtimeMs
   expect(await leadcrmJson(['restore', backup], restoredEnv)).toEqual({ ...copied, missing_files: 0 })
+  // Nothing was written there, so a backup may lie on a read-only disk.
+  expect(statSync(backup).mtimeMs).toBe(written)
   const restored = await launch(restoredEnv)
   onTestFinished(async () => void (await restored.stop()))
   const after = await readWhole(

@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { afterAll, expect, test } from 'vitest'
+import { readSettings } from '../../src/core/settings'
 import { clientOf } from '../client'
 import { freshEnvironment } from '../harness'
 import { launch, leadcrm, leadcrmJson } from '../processes'
@@ -23,6 +24,7 @@ const owner = await signIn('alex@example.test', 'long enough')
 const sendChat = (key = account.intake_key) => ['send-chat', '--url', server.url, '--key', key, '--website', website.id]
 
 test('the commands set up an account beside a running server', async () => {
+  expect(await run('account list')).toEqual({ items: [{ id: account.id, name: 'Summit' }] })
   expect(website).toMatchObject({
     account_id: account.id,
     domain: 'roofing.example.test',
@@ -73,6 +75,8 @@ test('send-chat fills in ids and times, from a file saved on Windows or from a p
 
 test.each([
   ['account create --name X --timezone Chicago', 'Use a time zone name such as America/Chicago'],
+  ['account create --name X --country UK', 'Use an ISO country code such as US or GB'],
+  ['account create --name X --currency UDS', 'Use an ISO currency code such as USD'],
   ['website add --account nope --domain a.example.test', 'Account not found'],
   ['user add --email alex@example.test --name A', 'This email already has a login'],
 ])('"%s" fails with one line', async (line, message) => {
@@ -88,6 +92,9 @@ test('a taken port or a bad setting stops start-up with one line', async () => {
   })
   expect((await leadcrm(['serve'], { ...env, PORT: 'eighty' })).stderr).toBe(
     'leadcrm: PORT must be a number from 0 to 65535\n',
+  )
+  expect(() => readSettings({ PUSH_RELAY_URL: 'http://me:secret@127.0.0.1' })).toThrow(
+    'PUSH_RELAY_URL must not hold a user name or password',
   )
 })
 

@@ -2,6 +2,7 @@ import { text as readText } from 'node:stream/consumers'
 import { loginEmailField, newAccount, newMember, newWebsite } from '@leadcrm/contract/accounts'
 import { passwordField } from '@leadcrm/contract/session'
 import type { Command } from 'commander'
+import { isSupportedCountry } from 'libphonenumber-js'
 import { type Printout, printsFromData } from '../../cli/command'
 import type { Backend, Change, SystemChange } from '../../core/backend'
 import { invalid, notFound, validated } from '../../core/problem'
@@ -11,7 +12,17 @@ import { addLogin, addMembership } from './members'
 import { addWebsite } from './websites'
 
 const SHOWN_ONCE = 'The key is shown only now. Give it to the chat service.'
+const KEEPS_PASSWORD =
+  'This login already existed, and keeps its name and password. "user reset" replaces the password.'
 const LINK_TERMS = 'The link works once, for 72 hours.'
+
+// Neither can be changed later, and "UK" has the right shape.
+const accountInKnownPlace = newAccount
+  .refine(({ country }) => isSupportedCountry(country), 'Use an ISO country code such as US or GB')
+  .refine(
+    ({ currency }) => Intl.supportedValuesOf('currency').includes(currency),
+    'Use an ISO currency code such as USD',
+  )
 
 export function addAccountCommands(program: Command): void {
   const account = program.command('account').description('open and manage client accounts')
@@ -24,10 +35,14 @@ export function addAccountCommands(program: Command): void {
       .option('--country <code>', 'decides how phones and dates in chats are read', 'US')
       .option('--currency <code>', "for leads' values", 'USD'),
     async (backend, options: object) => {
-      const json = await createAccount(backend, validated(newAccount, options))
+      const json = await createAccount(backend, validated(accountInKnownPlace, options))
       return { json, text: `Account:    ${json.id}\nIntake key: ${json.intake_key}\n${SHOWN_ONCE}` }
     },
   )
+  printsFromData(account.command('list').description("print each account's id and name"), async ({ store }) => {
+    const items = await store.system.db.selectFrom('accounts').select(['id', 'name']).orderBy('name').execute()
+    return { json: { items }, text: items.map(({ id, name }) => `${id}  ${name}`).join('\n') || 'No accounts yet.' }
+  })
   printsFromData(
     account.command('rotate-key').description('replace the intake key').requiredOption('--account <id>'),
     async (backend, options: { account: string }) => {
@@ -93,7 +108,8 @@ async function addUser(backend: Backend, options: { account?: string; passwordSt
         return login
       })
     : await backend.writeSystem(email, ensureLogin)
-  return { json, text: `User: ${json.id}${json.invite_url ? `\nInvite: ${json.invite_url}\n${LINK_TERMS}` : ''}` }
+  const invite = json.invite_url ? `\nInvite: ${json.invite_url}\n${LINK_TERMS}` : ''
+  return { json, text: `User: ${json.id}${existing?.password_hash ? `\n${KEEPS_PASSWORD}` : invite}` }
 }
 
 function findLogin(backend: Backend, email: string): Promise<{ id: string; password_hash: string | null } | undefined> {

@@ -1,5 +1,5 @@
 import { constants, existsSync } from 'node:fs'
-import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises'
+import { chmod, copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises'
 import path from 'node:path'
 import { openStore, type Store } from '@leadcrm/db'
 import { type Settings, sqliteFile } from '../../core/settings'
@@ -13,15 +13,15 @@ export interface Copied {
 }
 
 export function backUp(settings: Settings, folder: string): Promise<Copied> {
-  return copyData(settings, { ...settings, dataDir: path.resolve(folder) })
+  return copyData(settings, { ...settings, dataDir: path.resolve(folder) }, snapshotLive)
 }
 
 /** A backup is a data folder, so restoring is the same copy the other way. */
 export function restore(settings: Settings, folder: string): Promise<Copied> {
-  return copyData({ ...settings, dataDir: path.resolve(folder) }, settings)
+  return copyData({ ...settings, dataDir: path.resolve(folder) }, settings, snapshotAtRest)
 }
 
-async function copyData(from: Settings, to: Settings): Promise<Copied> {
+async function copyData(from: Settings, to: Settings, snapshot: Snapshot): Promise<Copied> {
   if (from.databaseUrl) {
     throw new Error('DATABASE_URL is set. For PostgreSQL, use pg_dump, and copy the files folder in DATA_DIR after it.')
   }
@@ -33,10 +33,9 @@ async function copyData(from: Settings, to: Settings): Promise<Copied> {
   // The database gets its name last, so a copy that was cut short is never taken for a whole one.
   const unfinished = `${sqliteFile(to)}.part`
   try {
-    const copied = await withStore(sqliteFile(from), async (source) => {
-      await source.system.connection.run('vacuum into ?', [unfinished])
-      return withStore(unfinished, (copy) => copyFiles(source, from, copy, to))
-    })
+    const copied = await snapshot(sqliteFile(from), unfinished, (source) =>
+      withStore(unfinished, (copy) => copyFiles(source, from, copy, to)),
+    )
     await flush(unfinished)
     await rename(unfinished, sqliteFile(to))
     await flush(to.dataDir)
@@ -47,7 +46,24 @@ async function copyData(from: Settings, to: Settings): Promise<Copied> {
   }
 }
 
-async function copyFiles(source: Store, from: Settings, copy: Store, to: Settings): Promise<Copied> {
+/** Runs `then` with the source open, or with null if it was copied unopened. */
+type Snapshot = (file: string, copy: string, then: (source: Store | null) => Promise<Copied>) => Promise<Copied>
+
+const snapshotLive: Snapshot = (file, copy, then) =>
+  withStore(file, async (source) => {
+    await source.system.connection.run('vacuum into ?', [copy])
+    return then(source)
+  })
+
+/** Opening a backup would fail on a read-only disk, and would upgrade it past the release that made it. */
+const snapshotAtRest: Snapshot = async (file, copy, then) => {
+  if (existsSync(`${file}-wal`)) return snapshotLive(file, copy, then)
+  await copyFile(file, copy, constants.COPYFILE_FICLONE)
+  await chmod(copy, 0o600)
+  return then(null)
+}
+
+async function copyFiles(source: Store | null, from: Settings, copy: Store, to: Settings): Promise<Copied> {
   const { db } = copy.system
   const copied = { files: 0, missing_files: 0 }
   await makeFilesFolder(to)
@@ -64,8 +80,8 @@ async function copyFiles(source: Store, from: Settings, copy: Store, to: Setting
     } catch (error) {
       if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error
       // Usually someone deleted it since the snapshot, and then the copy forgets it too.
-      if (await source.system.db.selectFrom('attachments').select('id').where('id', '=', id).executeTakeFirst())
-        copied.missing_files++
+      const row = source?.system.db.selectFrom('attachments').select('id').where('id', '=', id)
+      if (!row || (await row.executeTakeFirst())) copied.missing_files++
       else await db.deleteFrom('attachments').where('id', '=', id).execute()
     }
   }

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import { request } from 'node:http'
+import { json } from 'node:stream/consumers'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { serverForTests } from '../../../test/harness'
@@ -108,6 +111,32 @@ test('an update appends what is new, records old and new values, and leaves the 
   ])
 })
 
+test('messages are all kept when their ids are blank, or numbers too long to read exactly', async () => {
+  const { owner, intake, chat } = await server.team()
+  const { id } = await chat()
+  const ids = ['1234567890123456789', '1234567890123456790', '""', '" "', '7']
+  const messages = ids.map((given) => JSON.stringify(message(given)).replace('{', `{"id": ${given},`))
+  for (const _ of ['call', 'retry']) await intake.patch(`/intake/leads/${id}`, `{"messages": [${messages}]}`)
+  const stored = await owner.all(`/leads/${id}/transcript`)
+  expect([stored.map(({ text }) => text), stored.at(-1).id]).toEqual([ids, '7'])
+})
+
+test.each(['10:30Z', '11:30+01', '11:30:00.000123+01', '16:00+05:30', '07:00:00-0330'])(
+  'the ISO 8601 time %s is 10:30 UTC',
+  async (time) => {
+    const { chat } = await server.team()
+    expect((await chat({ created_at: `2027-01-11T${time}` })).created_at).toBe('2027-01-11T10:30:00.000Z')
+  },
+)
+
+test("a call that offers an upgrade to HTTP/2, as Java's client does, is answered like any other", async () => {
+  const { intake_key, websites } = await server.team()
+  const headers = { authorization: `Bearer ${intake_key}`, connection: 'Upgrade, HTTP2-Settings', upgrade: 'h2c' }
+  const call = request(`${server.url()}/api/intake/leads`, { method: 'POST', headers })
+  const [reply] = await once(call.end(JSON.stringify({ website_id: websites[0].id, name: 'Dana' })), 'response')
+  expect([reply.statusCode, await json(reply)]).toMatchObject([201, { name: 'Dana' }])
+})
+
 test('message text is stored unchanged, apart from what a database cannot hold', async () => {
   const { owner, chat } = await server.team()
   const texts = [
@@ -133,6 +162,7 @@ test('limits hold to the character, and a refused call stores nothing', async ()
   expect((await post({ messages: Array(5001).fill(message('x')) })).body.fields).toHaveProperty('messages')
   expect((await post({ messages: [message('x', 0, { sent_at: '2027-01-11 10:00' })] })).status).toBe(422)
   expect((await post({ created_at: '2027-02-30T10:00:00Z' })).status).toBe(422)
+  expect((await post({ name: 'x'.repeat(20_001) })).body.message).toBe('Name can have at most 20,000 characters')
   expect((await post({ id: 'lead-1' })).body.fields).toEqual({ id: 'Not a valid id' })
   expect((await post({ padding: 'x'.repeat(8 * 1024 * 1024) })).body.code).toBe('too_large')
   expect(await owner.all('/leads')).toEqual([])
