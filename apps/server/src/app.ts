@@ -115,7 +115,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       await Promise.all(jobs.map((job) => job.stop()))
       // Events of the last requests stay in the outbox, and go out when clients have reconnected.
       await outbox.stop()
-      await Promise.all([drain(), sockets.close()])
+      await sockets.close()
+      await drain()
       await backend.store.close()
     },
   }

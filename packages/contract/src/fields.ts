@@ -10,11 +10,11 @@ export const idParams = z.object({ id: idField })
 
 const INSTANT_MESSAGE = 'Use an ISO 8601 time with an offset, such as 2027-03-12T14:00:00Z'
 
-/** ISO 8601 lets a time leave out its seconds, and an offset its minutes or its colon. */
-const SHORT_FORMS = /(T\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/
+/** ISO 8601 lets a time leave out its seconds, and an offset its minutes or its colon. Databases write a space for the T. */
+const SHORT_FORMS = /[T ](\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/
 
 function inFull(_all: string, time: string, seconds = ':00', offsetHours?: string, offsetMinutes = '00'): string {
-  return `${time}${seconds}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`
+  return `T${time}${seconds}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`
 }
 
 /** Any offset in, UTC with milliseconds out. Stored instants therefore compare correctly as text. */

@@ -35,7 +35,8 @@ export function printsFromData<Options>(
 export function describeFailure(error: unknown): string {
   if (!(error instanceof Error)) return String(error)
   // A refused connection to a name with several addresses has no message of its own.
-  return error instanceof AggregateError ? describeFailure(error.errors[0]) : error.message
+  if (error instanceof AggregateError) return describeFailure(error.errors[0])
+  return error.cause ? `${error.message}: ${describeFailure(error.cause)}` : error.message
 }
 
 /** Lets `stop` finish on SIGTERM or Ctrl-C. npm passes a signal on as well, so a repeat is ignored. */

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events'
-import { mkdirSync } from 'node:fs'
+import { mkdir } from 'node:fs/promises'
 import {
   AccountScope,
   type Connection,
@@ -56,9 +56,7 @@ const storeEmissions = prepareSystem((db, row: { emissions: string; created_at: 
 export async function openBackend(settings: Settings, options: BackendOptions = {}): Promise<Backend> {
   const { clock = Date.now, log = pino({ base: null, serializers: { error: withoutValues } }, process.stderr) } =
     options
-  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 })
-  const file = settings.inMemory ? IN_MEMORY : sqliteFile(settings)
-  const store = await openStore(settings.databaseUrl ? { postgresUrl: settings.databaseUrl } : { sqliteFile: file })
+  const store = await openData(settings)
 
   async function transact<Scope extends object, Result>(
     lock: string,
@@ -96,6 +94,19 @@ export async function openBackend(settings: Settings, options: BackendOptions = 
     writeSystem: (lock, work) => transact(lock, (connection) => new SystemScope(connection), work),
   }
   return backend
+}
+
+/** A failure names the setting to look at. */
+async function openData(settings: Settings): Promise<Store> {
+  const { dataDir, databaseUrl, inMemory } = settings
+  const blame = (setting: string) => (cause: unknown) => {
+    throw new Error(`Cannot use ${setting}`, { cause })
+  }
+  const blameFolder = blame(`DATA_DIR (${dataDir})`)
+  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch(blameFolder)
+  return databaseUrl
+    ? openStore({ postgresUrl: databaseUrl }).catch(blame('DATABASE_URL'))
+    : openStore({ sqliteFile: inMemory ? IN_MEMORY : sqliteFile(settings) }).catch(blameFolder)
 }
 
 /** Database errors carry the row that failed in their other properties. */

@@ -6,12 +6,17 @@ import type { Server } from 'socket.io'
 /**
  * Passes socket events between servers through PostgreSQL. While this server cannot hear the others it keeps no
  * clients: they reconnect, prove their token again and refetch, so they miss neither a lead nor a sign-out.
+ * Returns the way to let go of the database.
  */
-export function linkServers(io: Server, pool: Pool, log: Logger): void {
+export function linkServers(io: Server, pool: Pool, log: Logger): () => void {
+  let listener: PoolClient | undefined
+  let unlinked = false
   let startHearing: () => void
   let hearing = new Promise<void>((resolve) => (startHearing = resolve))
 
   async function connectListener(): Promise<PoolClient> {
+    // A rejection would make the adapter try again.
+    if (unlinked) return new Promise(() => {})
     const client = await pool.connect()
     const release = client.release
     let released = false
@@ -19,6 +24,8 @@ export function linkServers(io: Server, pool: Pool, log: Logger): void {
       if (!released) release(true)
       released = true
     }
+    listener = client
+    if (unlinked) client.release()
     // The adapter's first query is its LISTEN.
     client.once('drain', () => startHearing())
     client.once('end', () => {
@@ -33,4 +40,10 @@ export function linkServers(io: Server, pool: Pool, log: Logger): void {
   const forAdapter = { connect: connectListener, query: pool.query.bind(pool) } as Pool
   io.adapter(createAdapter(forAdapter, { errorHandler: (error) => log.error({ error }, 'Socket adapter failed') }))
   io.use((_socket, next) => void hearing.then(() => next()))
+
+  // The adapter gives back only a connection that is already listening, and the pool would wait for any other forever.
+  return () => {
+    unlinked = true
+    listener?.release()
+  }
 }

@@ -36,3 +36,28 @@ test('a write that fails sends and stores nothing, and spares those committed be
   expect((await owner.all('/leads')).map(({ name }) => name).sort()).toEqual(['First', 'Last'])
   await expect.poll(() => heard.pushes.map(({ title }) => title).sort()).toEqual(['New lead: First', 'New lead: Last'])
 })
+
+test('a polling client still gets what was waiting for it when the server stops', async () => {
+  const { owner, chat } = await server.team()
+  const polling = `${server.url()}/socket.io/?EIO=4&transport=polling`
+  const { sid } = JSON.parse((await (await fetch(polling)).text()).slice(1))
+  const ask = async (init?: RequestInit) => (await fetch(`${polling}&sid=${sid}`, init)).text()
+  await ask({ method: 'POST', body: `40${JSON.stringify({ token: owner.token })}` })
+  await ask()
+  const heard = await owner.listen()
+  const { id } = await chat()
+  await expect.poll(() => heard.events).toHaveLength(1)
+
+  const lastAnswer = new Promise((resolve) => heard.socket.on('disconnect', () => resolve(ask())))
+  // The next answer closes the connection.
+  void lastAnswer.then(() => ask()).catch(() => {})
+  await server.restart()
+  expect(await lastAnswer).toContain(id)
+})
+
+test('a server that has only just started can stop', async () => {
+  const { owner } = await server.team()
+  await server.restart()
+  await server.restart()
+  expect((await owner.listen()).socket.connected).toBe(true)
+})

@@ -35,6 +35,8 @@ export function startOutbox(backend: Backend, sockets: Sockets): Job {
   async function crossOff(): Promise<void> {
     const done = [...sent]
     if (done.length === 0) return
+    // Events queue for one connection to PostgreSQL. Once this is through it, so are they.
+    await backend.store.messagePool?.query('select 1')
     await backend.writeSystem('outbox', async ({ db }) => {
       for (let start = 0; start < done.length; start += ROWS_PER_STATEMENT) {
         await db

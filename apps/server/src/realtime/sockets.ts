@@ -1,10 +1,13 @@
+import { once } from 'node:events'
 import type { Server as HttpServer } from 'node:http'
+import { setTimeout as pause } from 'node:timers/promises'
 import type { ServerEvents } from '@leadcrm/contract/realtime'
 import { Server } from 'socket.io'
 import type { Backend } from '../core/backend'
 import type { Caller, Guards } from '../core/callers'
 import { type Emission, rooms } from '../core/emissions'
 import { Problem } from '../core/problem'
+import { SECOND } from '../core/time'
 import { linkServers } from './between-servers'
 
 export interface Sockets {
@@ -12,6 +15,8 @@ export interface Sockets {
   /** Cuts every connection as a network would, so that clients reconnect by themselves. */
   close(): Promise<void>
 }
+
+const LONGEST_FLUSH = 2 * SECOND
 
 type NoEvents = Record<string, never>
 
@@ -21,7 +26,7 @@ export function attachSockets(server: HttpServer, backend: Backend, guards: Guar
     // Clients send nothing but their token.
     maxHttpBufferSize: 4096,
   })
-  if (backend.store.messagePool) linkServers(io, backend.store.messagePool, backend.log)
+  const unlink = backend.store.messagePool && linkServers(io, backend.store.messagePool, backend.log)
 
   io.use((socket, next) => {
     const { token } = socket.handshake.auth
@@ -51,8 +56,16 @@ export function attachSockets(server: HttpServer, backend: Backend, guards: Guar
       else io.to(emission.room).emit(emission.event, emission.payload as never)
     },
     async close(): Promise<void> {
+      // A polling client gets what is waiting for it only when it next asks.
+      const closing = [...io.sockets.sockets.values()].map(async ({ conn }) => {
+        const closed = once(conn, 'close')
+        conn.close()
+        await closed
+      })
+      await Promise.race([Promise.allSettled(closing), pause(LONGEST_FLUSH, undefined, { ref: false })])
       io.engine.close()
       await io.of('/').adapter.close()
+      unlink?.()
     },
   }
 }

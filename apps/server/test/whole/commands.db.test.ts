@@ -93,6 +93,9 @@ test('a taken port or a bad setting stops start-up with one line', async () => {
   expect((await leadcrm(['serve'], { ...env, PORT: 'eighty' })).stderr).toBe(
     'leadcrm: PORT must be a number from 0 to 65535\n',
   )
+  expect((await leadcrm(['serve'], { ...env, DATABASE_URL: 'postgres://me:se#cret@127.0.0.1/crm' })).stderr).toBe(
+    'leadcrm: Cannot use DATABASE_URL: Invalid URL\n',
+  )
   expect(() => readSettings({ PUSH_RELAY_URL: 'http://me:secret@127.0.0.1' })).toThrow(
     'PUSH_RELAY_URL must not hold a user name or password',
   )

@@ -121,13 +121,11 @@ test('messages are all kept when their ids are blank, or numbers too long to rea
   expect([stored.map(({ text }) => text), stored.at(-1).id]).toEqual([ids, '7'])
 })
 
-test.each(['10:30Z', '11:30+01', '11:30:00.000123+01', '16:00+05:30', '07:00:00-0330'])(
-  'the ISO 8601 time %s is 10:30 UTC',
-  async (time) => {
-    const { chat } = await server.team()
-    expect((await chat({ created_at: `2027-01-11T${time}` })).created_at).toBe('2027-01-11T10:30:00.000Z')
-  },
-)
+test('a time is read in each of its usual forms', async () => {
+  const { chat } = await server.team()
+  for (const time of ['T10:30Z', 'T11:30+01', ' 11:30:00.000123+01', 'T16:00+05:30', 'T07:00:00-0330'])
+    expect((await chat({ created_at: `2027-01-11${time}` })).created_at, time).toBe('2027-01-11T10:30:00.000Z')
+})
 
 test("a call that offers an upgrade to HTTP/2, as Java's client does, is answered like any other", async () => {
   const { intake_key, websites } = await server.team()

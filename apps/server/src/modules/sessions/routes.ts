@@ -71,7 +71,7 @@ export function sessionRoutes(backend: Backend): Route[] {
       access: 'public',
       body: refreshRequest,
       async handle({ body, request, headers }) {
-        await signOut(backend, bearerToken(request), body.refresh_token ?? readRefreshCookie(request, settings))
+        await signOut(backend, bearerToken(request), () => body.refresh_token ?? readRefreshCookie(request, settings))
         headers['set-cookie'] = refreshCookie(request, settings, null)
       },
     }),

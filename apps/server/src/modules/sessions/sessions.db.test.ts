@@ -119,6 +119,11 @@ test("a browser's refresh token lives in a cookie that only our own pages can us
   expect((await refreshFrom('https://elsewhere.example.test')).status).toBe(403)
   expect((await refreshFrom()).status).toBe(403)
   expect(Object.keys((await refreshFrom(server.url())).body)).toEqual(['access_token', 'expires_at'])
+
+  // A script with a cookie jar sends no Origin, and its bearer token is enough.
+  const signOut = (more: object) => anonymous.send('POST', '/auth/sign-out', {}, { cookie, ...more })
+  expect((await signOut({})).status).toBe(403)
+  expect((await signOut({ authorization: `Bearer ${body.access_token}` })).status).toBe(204)
 })
 
 test("a password link works once, for 72 hours, and ends the login's sessions", async () => {

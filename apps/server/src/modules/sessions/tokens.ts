@@ -53,7 +53,7 @@ export async function refreshSession(backend: Backend, refreshToken: string): Pr
 }
 
 /** Either token will do, and an expired one too: a device that was offline must still be able to sign out. */
-export async function signOut(backend: Backend, accessToken: string, refreshToken: string): Promise<void> {
+export async function signOut(backend: Backend, accessToken: string, refreshToken: () => string): Promise<void> {
   const { db } = backend.store.system
   const holding = (table: 'access_tokens' | 'refresh_tokens', token: string) =>
     db
@@ -62,7 +62,7 @@ export async function signOut(backend: Backend, accessToken: string, refreshToke
       .select(['sessions.id', 'sessions.user_id'])
       .where('hash', '=', hashSecret(token))
       .executeTakeFirst()
-  const session = (await holding('access_tokens', accessToken)) ?? (await holding('refresh_tokens', refreshToken))
+  const session = (await holding('access_tokens', accessToken)) ?? (await holding('refresh_tokens', refreshToken()))
   if (!session) throw sessionEnded()
   await backend.writeSystem(session.user_id, (change) => endSessions(change, 'id', session.id))
 }
