@@ -17,6 +17,7 @@ import { exportRoutes } from './modules/export/routes'
 import { eraseLooseFiles } from './modules/files/loose-files'
 import { fileRoutes } from './modules/files/routes'
 import { intakeRoutes } from './modules/intake/routes'
+import { startIndexUpkeep } from './modules/leads/index-upkeep'
 import { leadRoutes } from './modules/leads/routes'
 import { mentionRoutes } from './modules/mentions/routes'
 import { noteRoutes } from './modules/notes/routes'
@@ -70,6 +71,7 @@ function startJobs(backend: Backend): Job[] {
     tidying,
     startRinging(backend),
     startIndexing(backend),
+    startIndexUpkeep(backend),
     ...(backend.settings.pushRelayUrl ? [startRelay(backend)] : []),
   ]
 }

@@ -25,7 +25,6 @@ export const membership = z.object({
   push_new: z.boolean(),
   push_updated: z.boolean(),
 })
-export type Membership = z.infer<typeof membership>
 
 export const me = z.object({
   user: z.object({ id: storedId, email: z.string(), name: z.string() }),

@@ -23,7 +23,6 @@ export const errorBody = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 })
-export type ErrorBody = z.infer<typeof errorBody>
 
 /** Wording fixed by the specification, shown by both the server and the app. */
 export const MESSAGES = {

@@ -1,5 +1,12 @@
 export { type Connection, isOutage } from './engine'
-export { findCandidates, isCandidate, searchPattern, type SearchTerms, searchTextHolds } from './lead-search'
+export {
+  findCandidates,
+  isCandidate,
+  mergeTrigrams,
+  searchPattern,
+  type SearchTerms,
+  searchTextHolds,
+} from './lead-search'
 export { insertRows, prepare, prepareSystem } from './prepared'
 export { AccountScope, SystemScope } from './scopes'
 export { IN_MEMORY } from './sqlite-engine'
@@ -14,3 +21,4 @@ export {
   type TextKind,
   textOfKey,
 } from './word-index'
+export { createTurns } from './turns'

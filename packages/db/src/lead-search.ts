@@ -1,5 +1,5 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely'
-import type { DialectName } from './engine'
+import type { Connection, DialectName } from './engine'
 import type { AccountScope } from './scopes'
 
 /** A lead matches when its `search_text` holds every term of any one alternative. */
@@ -40,4 +40,18 @@ export async function findCandidates(scope: AccountScope, alternatives: SearchTe
 
 function quoted(term: string): string {
   return `"${term.replaceAll('"', '""')}"`
+}
+
+const PAGES_PER_MERGE = 16
+
+/** SQLite only: one short step of merging the trigram index's pieces into one. Resolves to whether it did any work. */
+export async function mergeTrigrams(connection: Connection, first: boolean): Promise<boolean> {
+  const changes = async (): Promise<number> =>
+    (await connection.run<{ count: number }>('select total_changes() as count', [])).rows[0]!.count
+  const before = await changes()
+  // A negative count starts a merge of everything, and a positive one carries it on.
+  await connection.run(`insert into lead_trigrams (lead_trigrams, rank) values ('merge', ?)`, [
+    first ? -PAGES_PER_MERGE : PAGES_PER_MERGE,
+  ])
+  return (await changes()) - before >= 2
 }

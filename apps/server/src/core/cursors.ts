@@ -1,5 +1,5 @@
-import type { Page } from '@leadcrm/contract/paging'
-import { type RawBuilder, sql, type SqlBool } from 'kysely'
+import type { Page, PageRequest } from '@leadcrm/contract/paging'
+import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely'
 import { invalid } from './problem'
 
 /** A place in a list sorted by a time, then by arrival. */
@@ -37,4 +37,25 @@ export function beyond(
 export function toPage<Row>(rows: Row[], limit: number, positionOf: (row: Row) => Position): Page<Row> {
   if (rows.length <= limit) return { items: rows, next_cursor: null }
   return { items: rows.slice(0, limit), next_cursor: toCursor(positionOf(rows[limit - 1]!)) }
+}
+
+/** Runs a query for one page, sorted by a time column of `table` that the query selects along with `seq`. */
+export async function selectPageBy<
+  Tables,
+  From extends keyof Tables & string,
+  Column extends string,
+  Row extends { seq: number } & Record<Column, string>,
+>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  [table, column, order]: [From, Column, 'asc' | 'desc'],
+  { cursor, limit }: PageRequest,
+): Promise<Page<Row>> {
+  const [time, seq] = [`${table}.${column}`, `${table}.seq`]
+  const rows = (await query
+    .where(beyond(time, seq, order === 'asc' ? '>' : '<', fromCursor(cursor)))
+    .orderBy(sql.ref(time), order)
+    .orderBy(sql.ref(seq), order)
+    .limit(limit + 1)
+    .execute()) as Row[]
+  return toPage(rows, limit, (row) => ({ at: row[column], seq: row.seq }))
 }

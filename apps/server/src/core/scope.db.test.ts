@@ -64,3 +64,16 @@ test('what cannot be scoped is refused', async () => {
   await expect(db.selectFrom('users').selectAll().execute()).rejects.toThrow('by a join')
   await expect(sql`select * from leads`.execute(db)).rejects.toThrow('cannot be scoped')
 })
+
+test("one account's burst of writes leaves connections for another's", async () => {
+  let release = () => {}
+  const held = new Promise<void>((resolve) => (release = resolve))
+  const { store } = server.backend()
+  // SQLite has one writer for all accounts, so there the burst must not block.
+  const onPostgres = store.system.connection.dialect === 'postgres'
+  const burst = Array.from({ length: 30 }, () =>
+    store.transact(ours.account_id, async () => (onPostgres ? held : undefined)),
+  )
+  expect((await theirs.chat({ name: 'Not kept waiting' }).finally(release)).name).toBe('Not kept waiting')
+  await Promise.all(burst)
+})

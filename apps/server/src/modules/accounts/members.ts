@@ -4,7 +4,7 @@ import { MESSAGES } from '@leadcrm/contract/errors'
 import type { Page, PageRequest } from '@leadcrm/contract/paging'
 import type { AccountScope } from '@leadcrm/db'
 import type { Change, SystemChange } from '../../core/backend'
-import { beyond, fromCursor, toPage } from '../../core/cursors'
+import { selectPageBy } from '../../core/cursors'
 import { rooms, syncNotice } from '../../core/emissions'
 import { invalid, Problem } from '../../core/problem'
 import { getAccount } from './accounts'
@@ -23,15 +23,10 @@ export async function requireMembership(change: Change, userId: string): Promise
   if (!member) throw new Problem('no_membership', MESSAGES.noMembership)
 }
 
-export async function listMembers(scope: AccountScope, { cursor, limit }: PageRequest): Promise<Page<Member>> {
-  const rows = await selectMembers(scope)
-    .where(beyond('memberships.created_at', 'seq', '>', fromCursor(cursor)))
-    .orderBy('memberships.created_at')
-    .orderBy('seq')
-    .limit(limit + 1)
-    .execute()
-  const members = rows.map((row) => ({ ...row, invited: Boolean(row.invited) }))
-  return toPage(members, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+export async function listMembers(scope: AccountScope, page: PageRequest): Promise<Page<Member>> {
+  const query = selectMembers(scope)
+  const { items, next_cursor } = await selectPageBy(query, ['memberships', 'created_at', 'asc'], page)
+  return { items: items.map((row) => ({ ...row, invited: Boolean(row.invited) })), next_cursor }
 }
 
 export interface NewLogin {

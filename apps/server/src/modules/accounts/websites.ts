@@ -3,7 +3,7 @@ import type { NewWebsite, Website } from '@leadcrm/contract/accounts'
 import type { Page, PageRequest } from '@leadcrm/contract/paging'
 import { type AccountScope, prepare } from '@leadcrm/db'
 import type { Change } from '../../core/backend'
-import { beyond, fromCursor, toPage } from '../../core/cursors'
+import { selectPageBy } from '../../core/cursors'
 import { rooms, syncNotice } from '../../core/emissions'
 import { idTaken, invalid } from '../../core/problem'
 import { getAccount } from './accounts'
@@ -19,16 +19,9 @@ export async function requireWebsite(scope: AccountScope, id: string): Promise<W
   return website
 }
 
-export async function listWebsites({ db }: AccountScope, { cursor, limit }: PageRequest): Promise<Page<Website>> {
-  const rows = await db
-    .selectFrom('websites')
-    .selectAll()
-    .where(beyond('created_at', 'seq', '>', fromCursor(cursor)))
-    .orderBy('created_at')
-    .orderBy('seq')
-    .limit(limit + 1)
-    .execute()
-  return toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+export async function listWebsites({ db }: AccountScope, page: PageRequest): Promise<Page<Website>> {
+  const query = db.selectFrom('websites').selectAll()
+  return selectPageBy(query, ['websites', 'created_at', 'asc'], page)
 }
 
 export async function addWebsite(change: Change, { id = randomUUID(), domain, label }: NewWebsite): Promise<Website> {

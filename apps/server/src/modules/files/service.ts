@@ -2,7 +2,7 @@ import type { Attachment } from '@leadcrm/contract/attachments'
 import type { Page, PageRequest } from '@leadcrm/contract/paging'
 import type { AccountScope } from '@leadcrm/db'
 import type { Change } from '../../core/backend'
-import { beyond, fromCursor, toPage } from '../../core/cursors'
+import { selectPageBy } from '../../core/cursors'
 import { rooms, syncNotice } from '../../core/emissions'
 import { notFound } from '../../core/problem'
 import { requireLead } from '../leads/rows'
@@ -12,20 +12,12 @@ import { discardAttachments } from './loose-files'
 export async function listAttachments(
   scope: AccountScope,
   leadId: string,
-  { cursor, limit }: PageRequest,
+  page: PageRequest,
   now: string,
 ): Promise<Page<Attachment>> {
   await requireLead(scope, leadId)
-  const rows = await scope.db
-    .selectFrom('attachments')
-    .selectAll()
-    .where('lead_id', '=', leadId)
-    .where(beyond('created_at', 'seq', '<', fromCursor(cursor)))
-    .orderBy('created_at', 'desc')
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute()
-  const { items, next_cursor } = toPage(rows, limit, ({ created_at, seq }) => ({ at: created_at, seq }))
+  const query = scope.db.selectFrom('attachments').selectAll().where('lead_id', '=', leadId)
+  const { items, next_cursor } = await selectPageBy(query, ['attachments', 'created_at', 'desc'], page)
   return { items: items.map((row) => toAttachment(row, now)), next_cursor }
 }
 

@@ -1,4 +1,5 @@
 import { FILE_TYPES } from '@leadcrm/contract/attachments'
+import { createTurns } from '@leadcrm/db'
 
 export const THUMBNAIL_TYPE = 'image/webp'
 
@@ -13,12 +14,8 @@ type Thumbnailer = (file: string, mime: string) => Promise<Buffer | null>
 
 /** Draws one picture at a time, which bounds the memory. Null when there is none to draw: the file is kept anyway. */
 export function createThumbnailer(): Thumbnailer {
-  let latest: Promise<unknown> = Promise.resolve()
-  return async (file, mime) => {
-    if (!DRAWABLE.includes(mime)) return null
-    const next = (): Promise<Buffer | null> => draw(file)
-    return (latest = latest.then(next, next))
-  }
+  const takeTurn = createTurns()
+  return async (file, mime) => (DRAWABLE.includes(mime) ? takeTurn('drawing', () => draw(file)) : null)
 }
 
 async function draw(file: string): Promise<Buffer | null> {

@@ -1,5 +1,6 @@
 import { timeZoneField } from '@leadcrm/contract/fields'
 import type { SignInRequest } from '@leadcrm/contract/session'
+import { createTurns } from '@leadcrm/db'
 import type { Backend } from '../../core/backend'
 import { Problem } from '../../core/problem'
 import { hashSecret } from '../../core/secrets'
@@ -15,13 +16,10 @@ type SignIn = (request: SignInRequest, address: string) => Promise<IssuedTokens>
 
 export function createSignIn(backend: Backend): SignIn {
   // Attempts for one email and address take turns, so that sending them all at once gains no extra guesses.
-  const latestAttempt = new Map<string, Promise<unknown>>()
+  const takeTurn = createTurns()
   return (request, address) => {
     const key = hashSecret(`${address} ${request.email}`)
-    const next = (): Promise<IssuedTokens> => attempt(backend, request, key)
-    const outcome = (latestAttempt.get(key) ?? Promise.resolve()).then(next, next)
-    latestAttempt.set(key, outcome)
-    return outcome.finally(() => latestAttempt.get(key) === outcome && latestAttempt.delete(key))
+    return takeTurn(key, () => attempt(backend, request, key))
   }
 }
 
