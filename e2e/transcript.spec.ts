@@ -24,7 +24,7 @@ test('a chat reads in order and literally, and can be searched, copied and downl
       said('system', 'Sam joined the chat', at('10:03')),
       said('operator', 'Is it the Café roof?', at('10:03')),
       said('visitor', LITERAL, at('10:04')),
-      said('visitor', 'مرحبا، السقف يسرّب 👍🏽', at('10:04')),
+      said('visitor', 'مرحبا، رقمي 312-555-0142 👍🏽', at('10:04')),
       said(
         'visitor',
         `The CAFE: ${LONG_URL} javascript:alert(1) ftp://files.example.test`,
@@ -47,7 +47,10 @@ test('a chat reads in order and literally, and can be searched, copied and downl
   await test.step('text is literal, wraps, and links only to what is safe', async () => {
     expect(await chat.texts()).toContain(LITERAL)
     await expect(chat.list.getByText('مرحبا')).toHaveCSS('direction', 'rtl')
-    await expect(chat.list.getByRole('link')).toHaveText(['a_b_c@example.test', LONG_URL])
+    await expect(chat.list.getByRole('link')).toHaveText(['a_b_c@example.test', '312-555-0142', LONG_URL])
+    const phone = chat.list.getByRole('link', { name: '312-555-0142' })
+    await expect(phone).toHaveCSS('direction', 'ltr')
+    await expect(phone).toHaveCSS('unicode-bidi', 'isolate')
     const link = chat.list.getByRole('link', { name: LONG_URL })
     await expect(link).toHaveAttribute('href', LONG_URL)
     await expect(link).toHaveAttribute('rel', 'noopener noreferrer')
@@ -133,6 +136,11 @@ test('key details lead to their messages and are saved by a tap, which links a r
   await expect(chat.list.getByRole('link', { name: '(312) 555-0142' })).toHaveAttribute('href', /^tel:/)
   await account.updateChat(lead.id, { messages: [said('visitor', 'actually Tuesday', friday(4))] })
   await expect(chat.detail('Tue, 2:00 PM')).toBeVisible()
+  await chat.scrollUntil('bottom', 'actually Tuesday')
+  await chat.list.getByRole('button', { name: 'Tuesday', exact: true }).click()
+  await expect(page.getByRole('dialog').getByRole('textbox').first()).toHaveValue('Follow up with Dana Ruiz')
+  await page.keyboard.press('Escape')
+  await expect(page.getByRole('dialog')).toBeHidden()
 
   await expect(crm.button('Use as email')).toBeHidden()
   expect((await stored(lead.id)).phone).toBeNull()
@@ -226,7 +234,7 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
   messages[4]!.text = 'cafe 5'
   messages[449]!.text = 'The skylight by the Café leaks'
   // Many screens tall, with its match nowhere near where its share of the letters would put it.
-  messages[879]!.text = `${'.\n'.repeat(100)}cafe ${'and so on '.repeat(300)}`
+  messages[879]!.text = `${'.\n'.repeat(100)}cafe ${'and so on '.repeat(300)}cafe`
   // Sent last to first, and each pair at one time, so that both rules of order cross every page's edge.
   const pairs = Array.from({ length: 450 }, (_, pair) => messages.slice(2 * pair, 2 * pair + 2))
   const sent = pairs.reverse().flatMap((pair) => pair.map((message) => ({ ...message, sent_at: pair[0]!.sent_at })))
@@ -267,11 +275,15 @@ test('a search hit opens deep in a long chat, which pages both ways and is searc
 
   await crm.button('Find in this chat').click()
   await crm.field('Find in this chat').fill('café')
-  await expect(crm.text('1 of 3')).toBeVisible()
+  await expect(crm.text('1 of 4')).toBeVisible()
   await expect(chat.pointed.getByText('cafe 5')).toBeInViewport({ ratio: 1 })
   await crm.button('Previous match').click()
-  await expect(crm.text('3 of 3')).toBeVisible()
-  await expect(chat.pointed.getByTestId('match')).toBeInViewport({ ratio: 1 })
+  await expect(crm.text('4 of 4')).toBeVisible()
+  await expect(chat.pointed.getByTestId('match').last()).toBeInViewport({ ratio: 1 })
+  await crm.button('Previous match').click()
+  await expect(crm.text('3 of 4')).toBeVisible()
+  await expect(chat.pointed.getByTestId('match').first()).toBeInViewport({ ratio: 1 })
+  await crm.button('Next match').click()
   await crm.button('Next match').click()
   await expect(chat.pointed.getByText('cafe 5')).toBeInViewport({ ratio: 1 })
   await crm.button('Close find').click()

@@ -19,6 +19,7 @@ test('a chat fetched ahead is read after a restart offline: long press, links an
   const lead = await sendChat(team, {
     messages: [
       said(LITERAL, 0),
+      said('رقمي 312-555-0142', 0),
       said('Ring 312-555-0188 ext 4, see https://photos.example.test/roof or javascript:alert(1)', 1),
     ],
   })
@@ -40,6 +41,9 @@ test('a chat fetched ahead is read after a restart offline: long press, links an
   expect(copy).toHaveBeenLastCalledWith(expect.stringMatching(/^Ring 312/))
   expect(opened).toEqual([])
 
+  // Isolated, or its groups would be drawn from right to left.
+  expect(screen.getByText('\u2066312-555-0142\u2069')).toBeTruthy()
+
   await press('Share this chat')
   await press('Share as text')
   expect(shareInline.mock.calls).toEqual([[{ message: expect.stringContaining(`\n${LITERAL}\n`) }]])
@@ -47,7 +51,7 @@ test('a chat fetched ahead is read after a restart offline: long press, links an
 
   network.setConnected(true)
   await updateChat(team, lead.id, { messages: [2, 3, 4].map((minute) => said('long '.repeat(4000), minute)) })
-  await screen.findByText(/5 messages/)
+  await screen.findByText(/6 messages/)
   await press('Share this chat')
   await press('Share as text')
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1))

@@ -30,6 +30,8 @@ export const chatMentions = z.object({
     .nullable(),
   /** In place of `follow_up` when they named a day and no time at all. */
   follow_up_day: z.object({ date: z.string(), message_id: z.string() }).nullable(),
+  /** Where the follow-up is named in its message. Null if that was only a yes. */
+  follow_up_words: z.object({ start: z.number(), end: z.number() }).nullable(),
 })
 export type ChatMentions = z.infer<typeof chatMentions>
 

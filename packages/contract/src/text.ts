@@ -44,3 +44,8 @@ export function fold(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(HAS_PLAIN_FORM, (letter: string) => PLAIN_FORMS[letter] ?? letter)
 }
+
+/** How often a folded, non-empty `needle` is in the text, without overlaps. */
+export function countFolded(text: string, needle: string): number {
+  return fold(text).split(needle).length - 1
+}

@@ -52,7 +52,8 @@ export const transcriptSummary = z.object({
 export type TranscriptSummary = z.infer<typeof transcriptSummary>
 
 export const transcriptFindQuery = z.object({ q: trimmedText('Search text', LIMITS.searchLength).default('') })
-export const transcriptMatches = z.object({ message_ids: z.array(z.string()) })
+export const transcriptMatches = z.object({ items: z.array(z.object({ message_id: z.string(), count: z.number() })) })
+export type MessageMatches = z.infer<typeof transcriptMatches>['items'][number]
 
 /** The device's own today, since that is the day its user sees. */
 export const aheadQuery = z.object({ due_from: instantField, due_before: instantField })

@@ -1,4 +1,4 @@
-import { fold } from '@leadcrm/contract/text'
+import { countFolded, fold } from '@leadcrm/contract/text'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { cutText, findRanges } from './text-ranges'
@@ -15,12 +15,12 @@ test('matches are traced back through letters that fold to more or fewer units',
 
 const tricky = fc.string({ unit: fc.constantFrom(...'asSßéeﬁfİΣ 👍한\u0301'), maxLength: 12 })
 
-test('a text has matches exactly when the server would find it, and each holds what was wanted', () => {
+test('a text has as many matches as the server would count, and each holds what was wanted', () => {
   fc.assert(
     fc.property(tricky, tricky, tricky, fc.boolean(), (before, wanted, after, present) => {
       const text = before + (present ? wanted : '') + after
       const matches = found(text, wanted)
-      expect(matches.length > 0).toBe(fold(wanted) !== '' && fold(text).includes(fold(wanted)))
+      expect(matches.length).toBe(fold(wanted) ? countFolded(text, fold(wanted)) : 0)
       for (const match of matches) expect(fold(match)).toContain(fold(wanted))
     }),
     { seed: 3, numRuns: 500 },

@@ -21,7 +21,10 @@ export function cutText<Range extends TextRange>(whole: TextRange, ranges: Range
   return parts
 }
 
-/** Where `wanted` is in `text`, ignoring case and accents. Folding changes lengths, so offsets are traced back. */
+/**
+ * Each place of `wanted` in `text`, ignoring case and accents. Folding changes lengths, so offsets are traced back,
+ * and two places can share a letter: "s" is twice in "ß".
+ */
 export function findRanges(text: string, wanted: string): TextRange[] {
   const needle = fold(wanted)
   if (!needle || !fold(text).includes(needle)) return []
@@ -34,10 +37,7 @@ export function findRanges(text: string, wanted: string): TextRange[] {
   }
   const ranges: TextRange[] = []
   for (let at = folded.indexOf(needle); at >= 0; at = folded.indexOf(needle, at + needle.length)) {
-    const [start, end] = [sources[at]!.start, sources[at + needle.length - 1]!.end]
-    const last = ranges.at(-1)
-    if (last && start <= last.end) last.end = end
-    else ranges.push({ start, end })
+    ranges.push({ start: sources[at]!.start, end: sources[at + needle.length - 1]!.end })
   }
   return ranges
 }

@@ -6,11 +6,18 @@ import { Txt } from '@/components/ui/Txt'
 import { cutText, type TextRange } from '@/lib/text-ranges'
 import { themedStyles } from '@/theme/use-theme'
 
-export interface TextLink extends TextRange {
+interface AddressLink extends TextRange {
   kind: 'phone' | 'email' | 'link'
   /** The number, address or URL, which may be tidier than what was typed. */
   value: string
 }
+
+interface ActionLink extends TextRange {
+  kind: 'action'
+  run: () => void
+}
+
+export type TextLink = AddressLink | ActionLink
 
 interface LinkedTextProps extends Omit<ComponentProps<typeof Txt>, 'children'> {
   text: string
@@ -22,12 +29,19 @@ interface LinkedTextProps extends Omit<ComponentProps<typeof Txt>, 'children'> {
   onLinkLongPress?: () => void
   /** Search matches, in order. */
   marks?: TextRange[]
-  /** These marks are the ones that the reader is at. */
-  marksCurrent?: boolean
+  /** The index of the mark that the reader is at. */
+  currentMark?: number
 }
 
 function openWebPage(url: string): void {
   openURL(url).catch(() => showToast('This link could not be opened'))
+}
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
+
+/** Amid Arabic, 312-555-0142 would be drawn as 0142-555-312. A browser has `dir` for that, and a phone these marks. */
+function leftToRight(parts: ReactNode[], around: string): ReactNode[] {
+  return Platform.OS !== 'web' && RIGHT_TO_LEFT.test(around) ? ['\u2066', ...parts, '\u2069'] : parts
 }
 
 function isWebAddress(url: string): boolean {
@@ -41,16 +55,19 @@ export function LinkedText({
   onContact,
   onLinkLongPress,
   marks = [],
-  marksCurrent,
+  currentMark,
   ...txt
 }: LinkedTextProps): ReactNode {
   const styles = useStyles()
-  const usable = links.filter(({ kind, value }) => (kind === 'link' ? isWebAddress(value) : onContact))
+  const usable = links.filter(
+    (link) => link.kind === 'action' || (link.kind === 'link' ? isWebAddress(link.value) : onContact),
+  )
+  const current = currentMark === undefined ? undefined : marks[currentMark]
 
   const marked = (part: TextRange): ReactNode[] =>
     cutText(part, marks).map(({ start, end, range }) =>
       range ? (
-        <Text key={start} testID="match" style={marksCurrent ? styles.currentMark : styles.mark}>
+        <Text key={start} testID="match" style={range.start === current?.start ? styles.currentMark : styles.mark}>
           {text.slice(start, end)}
         </Text>
       ) : (
@@ -58,7 +75,11 @@ export function LinkedText({
       ),
     )
 
-  const linkProps = ({ kind, value }: TextLink): object => {
+  const linkProps = (link: TextLink): object => {
+    if (link.kind === 'action') {
+      return { role: 'button', onPress: link.run, ...(Platform.OS !== 'web' && { onLongPress: onLinkLongPress }) }
+    }
+    const { kind, value } = link
     const onPress = (event?: GestureResponderEvent): void => {
       event?.preventDefault()
       if (kind === 'link') openWebPage(value)
@@ -66,8 +87,9 @@ export function LinkedText({
     }
     if (Platform.OS !== 'web') return { onPress, onLongPress: onLinkLongPress }
     // Real anchors, so that the keyboard and the browser's own menu work.
-    if (kind === 'link') return { href: value, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
+    if (kind === 'link') return { dir: 'ltr', href: value, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
     return {
+      dir: 'ltr',
       href: `${kind === 'phone' ? 'tel' : 'mailto'}:${encodeURI(value).replace(/[?#&]/g, encodeURIComponent)}`,
       onPress,
     }
@@ -78,7 +100,7 @@ export function LinkedText({
       {cutText({ start: 0, end: text.length }, usable).flatMap((part) =>
         part.range ? (
           <Text key={`link ${part.start}`} role="link" style={styles.link} {...linkProps(part.range)}>
-            {marked(part)}
+            {leftToRight(marked(part), text)}
           </Text>
         ) : (
           marked(part)

@@ -18,15 +18,17 @@ interface MessageRowProps extends ChatRow {
   links: TextLink[] | undefined
   /** The text being found in this chat. */
   wanted: string
-  /** This is the message that was asked for, or the match that the reader is at. */
-  pointedAs: 'message' | 'match' | undefined
+  /** This is the message that was asked for. */
+  asked: boolean
+  /** Which of its matches the reader is at, if any. */
+  match: number | undefined
   actions: MessageAction[]
   onMenu: (message: TranscriptMessage) => void
   onContact: (channel: 'call' | 'email', address: string) => void
 }
 
 export function MessageRow(props: MessageRowProps): ReactNode {
-  const { message, startsDay, startsNew, endsRun, visitorName, now, links, wanted, pointedAs, actions } = props
+  const { message, startsDay, startsNew, endsRun, visitorName, now, links, wanted, asked, match, actions } = props
   const styles = useStyles()
   const { sender, text, sent_at } = message
   const system = sender === 'system'
@@ -39,7 +41,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
       {startsNew && <Divider label="New messages" accent />}
       <View
         testID={system ? 'system-message' : 'message'}
-        aria-current={pointedAs !== undefined || undefined}
+        aria-current={asked || match !== undefined || undefined}
         style={[styles[sender], endsRun ? styles.runEnd : styles.inRun]}
       >
         <BubbleFrame
@@ -47,7 +49,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
           byline={byline}
           actions={actions}
           onMenu={openMenu}
-          style={[styles.bubble, styles[`${sender}Bubble`], pointedAs === 'message' && styles.pointed]}
+          style={[styles.bubble, styles[`${sender}Bubble`], asked && styles.pointed]}
         >
           <LinkedText
             {...(system && { variant: 'caption', tone: 'secondary', centered: true })}
@@ -57,7 +59,7 @@ export function MessageRow(props: MessageRowProps): ReactNode {
             text={text}
             links={links}
             marks={findRanges(text, wanted)}
-            marksCurrent={pointedAs === 'match'}
+            currentMark={match}
             onContact={props.onContact}
             onLinkLongPress={openMenu}
           />

@@ -15,7 +15,6 @@ import { completionHaptic } from '@/theme/haptics'
 import { chatMentions } from './chat-queries'
 import { ChatHeader } from './ChatHeader'
 import { useColumn } from './column'
-import { linksByMessage } from './contact-details'
 import { FindBar } from './FindBar'
 import { KeyDetails } from './KeyDetails'
 import { useMessageActions } from './message-actions'
@@ -23,6 +22,7 @@ import { MessageList } from './MessageList'
 import { MessageRow } from './MessageRow'
 import { MessageSheet } from './MessageSheet'
 import { type Chat, useChat } from './use-chat'
+import { useChatLinks } from './use-chat-links'
 import { useFind } from './use-find'
 import { useUnseen } from './use-unseen'
 
@@ -70,7 +70,7 @@ function ChatReader({ lead }: { lead: Lead }): ReactNode {
   const openFind = (): void => find.setTyped(find.typed ?? '')
   useHotkeys({ f: openFind }, useIsFocused())
 
-  const links = linksByMessage(mentions.data?.items ?? [])
+  const links = useChatLinks(lead, mentions.data, now)
   const askedId = chat.target?.as === 'message' ? chat.target.id : undefined
   const openMenu = (message: TranscriptMessage): void => {
     completionHaptic()
@@ -109,7 +109,8 @@ function ChatReader({ lead }: { lead: Lead }): ReactNode {
             now={now}
             links={links.get(message.id)}
             wanted={find.wanted}
-            pointedAs={message.id === find.currentId ? 'match' : message.id === askedId ? 'message' : undefined}
+            asked={message.id === askedId}
+            match={message.id === find.current?.id ? find.current.index : undefined}
             actions={actions}
             onMenu={openMenu}
             onContact={start}

@@ -24,7 +24,10 @@ function within(from: Date, until: Date, now: number): Pick<AskedTime, 'at' | 'p
   return { at: at.toISOString(), past: until.getTime() <= now }
 }
 
-export function askedTime({ follow_up, follow_up_day }: ChatMentions, now: number): AskedTime | null {
+export function askedTime(
+  { follow_up, follow_up_day }: Pick<ChatMentions, 'follow_up' | 'follow_up_day'>,
+  now: number,
+): AskedTime | null {
   if (follow_up) {
     const { at, message_id, part_of_day } = follow_up
     const day = formatDay(at, now)

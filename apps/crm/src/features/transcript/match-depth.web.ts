@@ -1,6 +1,6 @@
-/** How far down the current row its first match is. */
-export function matchDepth(scroller: HTMLElement, estimate: number): number {
+/** How far down the current row one of its matches is. */
+export function matchDepth(scroller: HTMLElement, index: number, estimate: number): number {
   const row = scroller.querySelector('[aria-current]')
-  const match = row?.querySelector('[data-testid="match"]')
+  const match = row?.querySelectorAll('[data-testid="match"]')[index]
   return row && match ? match.getBoundingClientRect().top - row.getBoundingClientRect().top : estimate
 }

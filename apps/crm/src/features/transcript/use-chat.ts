@@ -15,7 +15,7 @@ export interface ChatTarget {
   /** `message` is highlighted, `match` has its own marks, `new` goes to the top, and `end` to the bottom. */
   as: 'message' | 'match' | 'new' | 'end'
   /** What to bring into view, in a message taller than the screen. */
-  words?: string
+  match?: { words: string; index: number }
 }
 
 export interface Chat {

@@ -6,6 +6,7 @@ import { findInTranscript } from '@/api/generated'
 import { keys } from '@/api/query-keys'
 import { useSettled } from '@/lib/use-settled'
 import { BRIEFLY } from './chat-queries'
+import { matchesAmong, type MatchPlace, placeAmong, placeBeside } from './match-places'
 import type { Chat } from './use-chat'
 
 export interface Find {
@@ -14,7 +15,7 @@ export interface Find {
   setTyped: (typed: string | null) => void
   /** What is highlighted. */
   wanted: string
-  currentId: string | undefined
+  current: MatchPlace | undefined
   /** "2 of 7", "No matches", or nothing yet. */
   status: string
   /** The server could not be asked, and only a part of the chat is on this device. */
@@ -28,7 +29,7 @@ export function useFind(leadId: string, chat: Chat): Find {
   const [typed, setTyped] = useState<string | null>(null)
   const wanted = useSettled(typed?.trim() ?? '')
   const needle = fold(wanted)
-  const [chosen, setChosen] = useState<{ needle: string; id: string }>()
+  const [chosen, setChosen] = useState<MatchPlace & { needle: string }>()
 
   const asksServer = needle !== '' && !chat.complete
   const remote = useQuery({
@@ -38,32 +39,29 @@ export function useFind(leadId: string, chat: Chat): Find {
     enabled: asksServer && online,
   })
   const partial = asksServer && (!online || (remote.isError && !remote.data))
-  const loadedIds = needle ? chat.messages.filter(({ text }) => fold(text).includes(needle)).map(({ id }) => id) : []
-  const ids = asksServer && !partial ? remote.data?.message_ids : loadedIds
+  const found = asksServer && !partial ? remote.data?.items : matchesAmong(chat.messages, needle)
 
-  const index = Math.max(0, chosen?.needle === needle ? (ids?.indexOf(chosen.id) ?? 0) : 0)
-  const currentId = ids?.[index]
-  const show = (id: string): void => chat.show({ id, as: 'match', words: wanted })
-  const showCurrent = useEffectEvent(show)
+  const current = placeAmong(found ?? [], chosen?.needle === needle ? chosen : undefined)
+  const show = ({ id, index }: MatchPlace): void => chat.show({ id, as: 'match', match: { words: wanted, index } })
+  const showCurrent = useEffectEvent(() => current && show(current))
   useEffect(() => {
-    if (currentId !== undefined) showCurrent(currentId)
-  }, [currentId, needle])
+    showCurrent()
+  }, [current?.id, current?.index, needle])
 
   const step = (by: 1 | -1): void => {
-    const id = ids?.at((index + by) % ids.length)
-    if (id === undefined) return
-    if (id === currentId) show(id)
-    else setChosen({ needle, id })
+    if (!found || !current) return
+    if (current.total === 1) show(current)
+    else setChosen({ needle, ...placeBeside(found, current, by) })
   }
 
-  const count = ids?.length ? `${index + 1} of ${ids.length.toLocaleString()}` : 'No matches'
+  const count = current ? `${current.number.toLocaleString()} of ${current.total.toLocaleString()}` : 'No matches'
   return {
     typed,
     setTyped,
     wanted,
-    currentId,
+    current,
     partial,
-    status: needle && ids ? count : '',
-    step: ids?.length ? step : undefined,
+    status: needle && found ? count : '',
+    step: current && step,
   }
 }

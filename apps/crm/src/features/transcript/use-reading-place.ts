@@ -37,7 +37,7 @@ interface ReadingPlace {
 async function scrollTo(
   list: FlashListRef<ChatRow>,
   rows: ChatRow[],
-  { id, as, words }: ChatTarget,
+  { id, as, match }: ChatTarget,
   overtaken: () => boolean,
 ): Promise<void> {
   const index = rows.findIndex(({ message }) => message.id === id)
@@ -53,8 +53,9 @@ async function scrollTo(
   // Its height is known only now.
   const [rowHeight, screenHeight] = [list.getLayout(index)?.height ?? 0, list.getWindowSize().height]
   if (rowHeight <= screenHeight) return
-  const share = (findRanges(text, words ?? '')[0]?.start ?? 0) / text.length
-  await jump(0, Math.max(0, matchDepth(list.getScrollableNode(), share * rowHeight) - screenHeight / 2))
+  const share = (findRanges(text, match?.words ?? '')[match?.index ?? 0]?.start ?? 0) / text.length
+  const depth = matchDepth(list.getScrollableNode(), match?.index ?? 0, share * rowHeight)
+  await jump(0, Math.max(0, depth - screenHeight / 2))
 }
 
 /** Moves the list to its target, follows live messages only from the end, and reports what has been on screen. */

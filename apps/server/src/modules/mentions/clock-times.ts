@@ -52,7 +52,7 @@ const CLOCK = words`
     (?: (?<way>past|after|(?<=(?:quarter|twenty|min|mins|minutes) )(?:to|till?|before))|(?<=half)) )?
   (?<hour>${SMALL_NUMBER})
   (?:(?<mark>[:.h]?)(?<minute>[0-5]\d)(?::00)?| (?<spaced>[0-5]\d)(?= ?${HALF})|[ -](?<spoken>fifteen|thirty|forty[ -]five|twenty|forty|fifty))?
-  (?<oclock> ?o\W{0,2}clock)?(?<ish>[ -]?ish)?(?: ?(?<half>${HALF})|(?<=:\d\d|(?:at|${WEEKDAY}) \d\d?)(?<letter>p|(?<=:\d\d)a))?
+  (?<oclock> ?o\W{0,2}clock)?(?<ish>[ -]?ish)?(?: ?(?<half>${HALF})|(?<=:\d\d|(?:at|${WEEKDAY}) \d\d?)(?<letter>p|(?<=:\d\d|${WEEKDAY} \d\d?)a))?
   (?:(?<joint> ?[-–] ?| (?:to|till?|until|and|or) )(?<endHour>${SMALL_NUMBER})(?<endMinute>[:.][0-5]\d)?(?: ?(?<endHalf>${HALF})|(?<endOclock> ?o\W{0,2}clock))?)??
   ${ZONE.source}`
 
@@ -67,13 +67,20 @@ const AT = words`(?:\bat|@) ?(?:about |around |like |say |approx\w* )?$`
 const AT_AN_AMOUNT = words`\b(?:live|lives|living|located|priced?|prices \w+|rated|valued|set|stuck|sits?|reads?|look|looking|capped|sold|sells?|them|(?:it|kids?|age)'?s?(?: is)?) at (?:\w+ )?$`
 const BOUND = words`\b(?:after|before|until|till?) (?:about |around )?$`
 const ROUGHLY = words`\b(?:around|about|by|from|between|say|maybe|try|prefer|not) $`
-const PROPOSING = words`\b(?:(?:how|what) about|make (?:it|that)|(?:can|could|can't|cannot|let's) (?:\w+ )?do|actually,?|i mean[t]?|instead of|(?:it|that|appointment) (?:to|for)) $`
+const PROPOSING = words`\b(?:(?:how|what) about|make (?:it|that)|(?:can|could|can't|cannot|let's) (?:\w+ )?(?:do|say|try)|go with|actually,?|i mean[t]?|instead of|(?:it|that|appointment) (?:to|for)) $`
 const MEETING = words`\b(?:call|ring|phone|come|stop by|visit|meet|free|available|home|back|there|appointment|book|schedule|reach|any ?time|work)\b[^.!?\d]{0,25}$`
 const DAY = `(?:today|${TOMORROW}|${WEEKDAY}|\\d(?:st|nd|rd|th)|${MONTH} \\d\\d?)`
 const DAY_BEFORE = words`(?:\b|\d)${DAY},? (?:(?:any ?|some ?)time )?(?:[a-z]+ )?$`
 const DAY_AFTER = words`^,? (?:on |this |next )?(?:the )?\d?${DAY}\b`
+const NAMED_DAY_BEFORE = words`\b(?:today|${TOMORROW}|${WEEKDAY}),? (?:(?:at|@|around|about|after|say|like) ?)?$`
 const OPENING = words`(?:^|[.!?,\n] ?)(?:(?:ok(?:ay)?|yes|yeah|sure|no|um+|hmm+|well|probably|i guess|i think|is|would|does|the) )?$`
 const VERDICT = words`^ (?:works|would (?:work|be)|is (?:good|fine|ok|okay|great|better|best|perfect)|sounds|suits|it is|then|instead|please)\b`
+
+/** "*3", "sorry, 3 not 2" and "so 3?" */
+function isCorrection(before: string, after: string): boolean {
+  if (/^\*$/.test(before)) return !/\w/.test(after)
+  return /(?:^|\b(?:sorry|oops|so),? )$/i.test(before) && /^(?:,? not \d\d?\W*$| ?\?)/i.test(after)
+}
 
 function isHourHere({ before, after }: PhraseMatch, expectation: Expectation, inWords: boolean): boolean {
   if (!NOT_A_NOUN.test(after)) return false
@@ -81,11 +88,13 @@ function isHourHere({ before, after }: PhraseMatch, expectation: Expectation, in
   if (AT.test(before)) return !AT_AN_AMOUNT.test(before)
   const dayBefore = DAY_BEFORE.test(before)
   if (BOUND.test(before)) return true
+  if (expectation !== 'none' && !inWords && isCorrection(before, after)) return true
   const [proposing, roughly] = [PROPOSING.test(before), ROUGHLY.test(before)]
   if (proposing || roughly) {
     if (expectation === 'asked' || dayBefore || DAY_AFTER.test(after) || MEETING.test(before)) return true
     return expectation === 'likely' && (proposing || /^\W*(?:\w+,? ){1,2}$/.test(before))
   }
+  if (!inWords && DAY_AFTER.test(after) && OPENING.test(before)) return true
   // "one" is more often a thing ("that one works") than an hour.
   if (expectation === 'asked') return OPENING.test(before) || dayBefore || (!inWords && /\bfor $/i.test(before))
   if (expectation === 'likely' && OPENING.test(before) && (VERDICT.test(after) || /^ ?\?/.test(after))) return true
@@ -112,12 +121,17 @@ function readClock(match: PhraseMatch, expectation: Expectation): Reading | null
   }
 
   const certain = half || mark === ':' || groups.oclock || groups.endOclock || endMinute?.startsWith(':')
-  const spokenForm = /past/i.test(groups.way ?? '') || (groups.way && /quarter/i.test(groups.offset ?? ''))
+  const spokenForm =
+    /past/i.test(groups.way ?? '') ||
+    (groups.way && /quarter/i.test(groups.offset ?? '')) ||
+    (/half/i.test(groups.offset ?? '') && hour <= 12 && NOT_A_NOUN.test(after))
   if (!certain && !spokenForm) {
     if (new RegExp(`\\b${MONTH}\\.? $`, 'i').test(before) || hour === 0) return null
     // Without a colon, 1530 is a year or a house number, and 15 a count.
-    if ((minute ? mark === '' : hour > 12) && (expectation !== 'asked' || !/[03][05]$/.test(minute ?? '00')))
-      return null
+    const expected =
+      expectation === 'asked' ||
+      (minute && (NAMED_DAY_BEFORE.test(before) || (expectation === 'likely' && PROPOSING.test(before))))
+    if ((minute ? mark === '' : hour > 12) && !(expected && /00|15|30|45/.test(minute ?? '00'))) return null
     const eager = groups.ish && (expectation === 'likely' || DAY_BEFORE.test(before)) ? 'asked' : expectation
     if (!isHourHere(match, eager, !/\d/.test(hourText))) return null
   }

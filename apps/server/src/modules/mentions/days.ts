@@ -1,5 +1,15 @@
 import { casual, Chrono, type ParsedResult, type Parser } from 'chrono-node/en'
-import { MONTH, NOT_A_NOUN, phraseParser, SMALL_NUMBER, smallNumber, TOMORROW, WEEKDAY, type Reading } from './phrases'
+import {
+  MONTH,
+  NOT_A_NOUN,
+  ODD_WEEKDAYS,
+  phraseParser,
+  SMALL_NUMBER,
+  smallNumber,
+  TOMORROW,
+  WEEKDAY,
+  type Reading,
+} from './phrases'
 import { textAfter, textBefore, withoutOverlaps, words, type Span } from './spans'
 import { calendarOf, dayOf } from './wall-clock'
 
@@ -48,11 +58,16 @@ const NEARBY_DAY: Parser = phraseParser(
   ({ groups, reference }) => daysOn(reference, groups.earlier ? -2 : groups.further ? 2 : 1),
 )
 
-/** Short forms that chrono lacks. */
-const SHORT_WEEKDAY: Parser = phraseParser(/(?<next>next )?(?:(?<tuesday>tues)|weds)/, ({ groups, reference }) => {
-  const weekday = groups.tuesday ? 2 : 3
-  return groups.next ? daysOn(reference, 7 - ((reference.getDay() + 6) % 7) + weekday - 1) : { known: { weekday } }
-})
+const ODD_WEEKDAY: Parser = phraseParser(
+  words`(?:(?<which>next|last) )?(?:${ODD_WEEKDAYS.map((forms, day) => `(?<day${day}>${forms})`).join('|')})`,
+  ({ groups, reference }) => {
+    const weekday = ODD_WEEKDAYS.findIndex((_, day: number) => groups[`day${day}`])
+    if (!groups.which) return { known: { weekday } }
+    const today = reference.getDay()
+    const inNextWeek = 7 - ((today + 6) % 7) + ((weekday + 6) % 7)
+    return daysOn(reference, /next/i.test(groups.which) ? inNextWeek : -((today - weekday + 7) % 7 || 7))
+  },
+)
 
 const STRETCH: Parser = phraseParser(
   words`(?<which>next|this|the following) (?<unit>week(?:end)?|month)|(?<further>(?:the )?week after next)`,
@@ -80,7 +95,7 @@ const COUNTED_DAYS: Parser = phraseParser(
 // (and quadratic on "1 day 1 day …"), as are its refiners, which join days to times by other rules than a chat's.
 const CALENDAR_PARSERS = casual.parsers.filter((parser: Parser) => !/Time|Relative/.test(parser.constructor.name))
 const READER = new Chrono({
-  parsers: [STRETCH, NEARBY_DAY, SHORT_WEEKDAY, COUNTED_DAYS, DATE_OF_MONTH, ...CALENDAR_PARSERS],
+  parsers: [STRETCH, NEARBY_DAY, ODD_WEEKDAY, COUNTED_DAYS, DATE_OF_MONTH, ...CALENDAR_PARSERS],
   refiners: [],
 })
 const MAY_HOLD_ONE = words`\d(?:[/.-]\d|st|nd|rd|th)|(?:\b|\d)(?:${WEEKDAY}|${MONTH}|${TOMORROW}|today|yesterday|days?|week(?:s|end)?|fortnight|month|${ORDINALS.join('|')}|thirtieth)\b`
@@ -105,13 +120,17 @@ const MONTH_FIRST = new Set([
 ])
 
 const PADDING = /^[\s,(]*(?:on\s*(?=\S))?(?<phrase>.*?)[\s,)]*$/dis
-const WEEKS_FROM = words`\b(?<count>a|${SMALL_NUMBER}) weeks? (?:from|on|after) $`
+const WEEKS_FROM = words`\b(?<count>a|${SMALL_NUMBER}) weeks? (?:from|on|after) $|\bthe following $`
+/** "Friday week" is the Friday after the coming one. */
+const WEEK_ON = /^ week\b(?! (?:of|after|before|commencing))/i
+const STREET = words`^ (?:(?!at |on |in |the )[a-z]+ )?(?:street|road|rd|avenue|ave|lane|ln|blvd|court|ct)\b`
 const DATE_CUE = words`\b(?:on|for|by|until|till?|from|before|after|this|next|last|about|do|come|is|or|not|actually|${WEEKDAY}),? $`
 const COURTESY = words`\b(?:help(?:ing|ed)?|assist(?:ance|ing)?|thanks?|thank you|(?:how are|do for|brings) you|all (?:i need(?:ed)? )?for|it for|else|^no,? not|doing|your time|(?:chatting|contacting|visiting)(?: with)?(?: us)?)\b(?: (?!come|call|need)[a-z]+){0,3},? $`
 
 /** Chrono takes "sat", "1/2 inch", "2 may be enough" and "for 3 days" for dates. */
 function isMeantAsDay(phrase: string, before: string, after: string, asked: boolean): boolean {
   const introduced = asked || DATE_CUE.test(before)
+  if (STREET.test(after)) return false
   if (/^(?:sat|sun|wed|mon)\.?$/i.test(phrase)) {
     if (/(?:\b(?:the|of|in|i|we|he|she|it|has|have|full|direct) |')$/i.test(before)) return false
     return (
@@ -207,9 +226,16 @@ export function findDays(text: string, today: number, country: string, asked: bo
         return []
 
       const weeks = WEEKS_FROM.exec(before)
-      if (!weeks) return [{ start, end, day }]
-      const later = day.ahead + 7 * (smallNumber(weeks.groups?.count ?? '') || 1)
-      return [{ start: start - weeks[0].length, end, day: { form: 'date' as const, ahead: later, behind: later } }]
+      const weekOn = day.form === 'weekday' ? WEEK_ON.exec(textAfter(text, end)) : null
+      if (!weeks && !weekOn) return [{ start, end, day }]
+      const later = day.ahead + 7 * (smallNumber(weeks?.groups?.count ?? '') || 1)
+      return [
+        {
+          start: start - (weeks?.[0].length ?? 0),
+          end: end + (weekOn?.[0].length ?? 0),
+          day: { form: 'date' as const, ahead: later, behind: later },
+        },
+      ]
     }),
   )
 }

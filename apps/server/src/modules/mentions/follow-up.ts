@@ -2,7 +2,17 @@ import type { ChatMentions, PartOfDay } from '@leadcrm/contract/mentions'
 import type { ClockTime, Expectation } from './clock-times'
 import { inPartOfDay, PARTS } from './parts-of-day'
 import { questionIn, type Question } from './question'
-import { asksForHours, asksToConfirm, choiceIn, replyIn, type Reply } from './replies'
+import {
+  asksForHours,
+  asksToConfirm,
+  choiceIn,
+  proposesAnother,
+  replyIn,
+  shiftIn,
+  withdrawalIn,
+  type Reply,
+} from './replies'
+import type { Span } from './spans'
 import { dateText, instantOf, wallClockAt } from './wall-clock'
 import { weekdayFrom, type When } from './whens'
 
@@ -53,14 +63,27 @@ function clashes(a: Slot, b: Slot): boolean {
   return (a.day !== undefined && b.day !== undefined) || Boolean((a.time ?? a.part) && (b.time ?? b.part))
 }
 
+/** In passing, a day or an hour alone ("I dropped it at 10") arranges nothing. It takes both, or a request to add to. */
+function isBackedUp(when: When, whens: When[], known: Slot): boolean {
+  const timed = (other: Slot): boolean => Boolean(other.time ?? other.part)
+  if (timed(when) && (when.day ?? known.day) !== undefined) return true
+  return whens.some(
+    (other: When) =>
+      other !== when && (other.stance === 'wanted' || (other.stance === 'incidental' && !clashes(when, other))),
+  )
+}
+
 const MOST_CHOICES = 8
 
 /** What one message asks for, first choice first. Choices share what only one of them says: "Monday or Tuesday at 3". */
 export function choicesIn(whens: When[], known: Slot = {}): Slot[] {
   const choices: Slot[] = []
-  for (const when of whens) {
+  for (const said of whens) {
+    const when = said.deadline ? { ...said, time: undefined } : said
+    if (when.day === undefined && !when.time && !when.part) continue
     const fillsAGap = when.fallback ? choices.length > 0 : !clashes(when, known) && !clashes(when, choices[0] ?? {})
-    if (when.stance !== 'wanted' && !(when.stance === 'incidental' && fillsAGap)) continue
+    if (when.stance !== 'wanted' && !(when.stance === 'incidental' && fillsAGap && isBackedUp(when, whens, known)))
+      continue
     if (when.fallback || choices.length === 0) {
       if (choices.length < MOST_CHOICES) choices.push(amend({}, when))
     } else choices.splice(0, choices.length, ...choices.map((choice: Slot) => amend(choice, when)))
@@ -90,12 +113,17 @@ export function slotInstant({ day, time, part }: Slot, said: number, timezone: s
   return instantOf({ day: day ?? now.day + (minutes < now.minutes ? 1 : 0), minutes }, timezone)
 }
 
-/** Follows a chat turn by turn, keeping what the visitor has asked for or agreed to. */
+/** An operator seldom names a time in passing, and an offer counts only once the visitor takes it. */
+function asOffered(when: When): When {
+  return when.stance === 'incidental' ? { ...when, stance: 'wanted' } : when
+}
+
+/** Follows a chat turn by turn, keeping what the visitor has asked for or agreed to. Fields are replaced, never changed, so a shallow copy can read on. */
 export class Arrangement {
   question: Question | null = null
   private slot: Slot = {}
   /** The visitor's message that last settled the slot. Null once they take it back. */
-  private settledBy: Pick<Turn, 'id' | 'instant'> | null = null
+  private settledBy: (Pick<Turn, 'id' | 'instant'> & { words: Span | null }) | null = null
   private offers: Slot[] = []
   private operatorSpokeLast = false
   private undecided = false
@@ -110,7 +138,9 @@ export class Arrangement {
 
   hearOperator({ text, whens }: Turn): void {
     const question = questionIn(text)
-    const offers = this.askedForHours && question === null ? [] : choicesIn(whens)
+    const informs =
+      (this.askedForHours && question === null) || (this.settledBy && this.slot.time && !proposesAnother(text))
+    const offers = informs ? [] : choicesIn(whens.map(asOffered))
     if (offers.length > 0) {
       // "We can come on Thursday." "Would 3pm suit?" is one offer.
       const earlier = this.operatorSpokeLast ? (this.offers[0] ?? {}) : {}
@@ -135,10 +165,23 @@ export class Arrangement {
     const choice = this.offers.length > 1 && reply !== 'no' ? choiceIn(turn.text) : null
     const accepted =
       choice !== null || (reply === 'yes' && refusals.length === 0) ? this.offers.at(choice ?? 0) : undefined
+    const shifted = this.shifted(shiftIn(turn.text))
+    // "It's on Thursday at 3, and I need to reschedule" names only the old time.
+    const withdrawn = this.offers.length === 0 && withdrawalIn(turn.text) >= (turn.whens.at(-1)?.end ?? 0)
     if (wish) this.settle(this.inAnswerToOffers(wish, reply), turn)
+    else if (shifted) this.settle(shifted, turn)
     else if (accepted) this.settle(accepted, turn)
     else if (reply === 'cancel') [this.slot, this.settledBy] = [{}, null]
     else if (reply === 'no') this.offers = []
+    if (withdrawn && !shifted) this.settledBy = null
+  }
+
+  /** The time on offer, or else the settled one, moved within its day. */
+  private shifted(by: number | null): Slot | null {
+    const from = this.offers[0] ?? this.slot
+    if (by === null || !from.time) return null
+    const minutes = from.time.minutes + by
+    return minutes >= 0 && minutes < 1440 ? { ...from, time: { minutes, loose: false } } : null
   }
 
   private ruleOut(refusal: Slot): void {
@@ -165,29 +208,34 @@ export class Arrangement {
     return amend(takesItsTime ? offer : { day: offer.day, form: offer.form }, wish)
   }
 
-  private settle(slot: Slot, { id, instant }: Turn): void {
+  private settle(slot: Slot, { id, instant, whens }: Turn): void {
     const next = amend(this.slot, slot)
     // Saying it again ("see you Monday") leaves the message that settled it.
     const unchanged =
       next.day === this.slot.day &&
       next.time?.minutes === this.slot.time?.minutes &&
       (next.time || next.part === this.slot.part)
-    if (!unchanged || !this.settledBy) this.settledBy = { id, instant }
+    const named = whens.findLast((when: When) => when.stance !== 'refused' && describes(when, next))
+    if (!unchanged || !this.settledBy)
+      this.settledBy = { id, instant, words: named ? { start: named.start, end: named.end } : null }
     this.slot = next
+    // It has had its answer, so a later "make it 4" is about the time.
+    if (this.question === 'other') this.question = null
     this.offers = []
   }
 
-  outcome(timezone: string): Pick<ChatMentions, 'follow_up' | 'follow_up_day'> {
+  outcome(timezone: string): Omit<ChatMentions, 'items'> {
     const { slot, settledBy } = this
-    const none = { follow_up: null, follow_up_day: null }
+    const none = { follow_up: null, follow_up_day: null, follow_up_words: null }
     if (!settledBy || slot.form === 'stretch') return none
     const message_id = settledBy.id
+    const named = { ...none, follow_up_words: settledBy.words }
     if (!slot.time && !slot.part) {
-      return slot.day === undefined ? none : { ...none, follow_up_day: { date: dateText(slot.day), message_id } }
+      return slot.day === undefined ? none : { ...named, follow_up_day: { date: dateText(slot.day), message_id } }
     }
     // "Mornings are best" is a habit until a day is named.
     if (!slot.time && slot.day === undefined) return none
     const at = new Date(slotInstant(slot, settledBy.instant, timezone)).toISOString()
-    return { ...none, follow_up: slot.time ? { at, message_id } : { at, message_id, part_of_day: slot.part } }
+    return { ...named, follow_up: slot.time ? { at, message_id } : { at, message_id, part_of_day: slot.part } }
   }
 }

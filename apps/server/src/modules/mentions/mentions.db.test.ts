@@ -36,12 +36,25 @@ test("a chat's details follow its messages in reading order, as more arrive", as
     ],
     follow_up: { at: '2027-03-15T19:00:00.000Z', message_id: 'b' },
     follow_up_day: null,
+    follow_up_words: { start: 0, end: 3 },
   })
 
   await intake.patch(`/intake/leads/${lead.id}`, { messages: [said('late', 'actually Tuesday', 3)] })
   expect((await mentions()).follow_up).toEqual({ at: '2027-03-16T19:00:00.000Z', message_id: 'late' })
   await intake.patch(`/intake/leads/${lead.id}`, { messages: [said('d', 'yes', 5)] })
   expect((await mentions()).follow_up).toEqual({ at: '2027-03-16T20:00:00.000Z', message_id: 'd' })
+
+  // Read on from where it stopped, the chat gives what a first reading gives, to each of several readers at once.
+  const more = [said('e', 'or ring 312-555-0199', 6), said('f', 'make it 4', 7)]
+  const [early] = await Promise.all([mentions(), intake.patch(`/intake/leads/${lead.id}`, { messages: more })])
+  expect(early.items.length).toBeGreaterThanOrEqual(5)
+  const { items } = (await owner.get(`/leads/${lead.id}/transcript`)).body
+  const copy = await chat({
+    messages: items.map(({ id, sender, text, sent_at }: any) => ({ id, sender, text, sent_at })),
+  })
+  const fresh = (await owner.get(`/leads/${copy.id}/mentions`)).body
+  expect(fresh.follow_up).toEqual({ at: '2027-03-16T21:00:00.000Z', message_id: 'f' })
+  expect(await Promise.all([mentions(), mentions()])).toEqual([fresh, fresh])
 
   const stranger = await server.team()
   expect((await stranger.owner.get(`/leads/${lead.id}/mentions`)).status).toBe(404)

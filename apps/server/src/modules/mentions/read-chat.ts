@@ -15,19 +15,28 @@ export type ChatMessage = Pick<TranscriptMessage, 'id' | 'sender' | 'text' | 'se
 const MOST_IN_A_MESSAGE = 200
 const MOST_IN_A_CHAT = 20_000
 
-/** Finds the phones, emails, links and times in a chat, given in reading order, and the time to follow up. */
+export interface ChatReading extends ChatMentions {
+  /** Where the talk stands, for reading on. */
+  arrangement: Arrangement
+}
+
+/**
+ * Finds the phones, emails, links and times in a chat, given in reading order, and the time to follow up. With
+ * `earlier`, which is left as it was, the messages are those that follow it.
+ */
 export async function readChat(
   messages: Iterable<ChatMessage> | AsyncIterable<ChatMessage>,
   locale: Locale,
-): Promise<ChatMentions> {
+  earlier?: ChatReading,
+): Promise<ChatReading> {
   const pause = createPause()
-  const arrangement = new Arrangement()
-  const items: Mention[] = []
+  const arrangement = Object.assign(new Arrangement(), earlier?.arrangement)
+  const items = [...(earlier?.items ?? [])]
   for await (const message of messages) {
     const found = await readMessage(message, arrangement, locale, pause)
     items.push(...found.slice(0, Math.min(MOST_IN_A_MESSAGE, MOST_IN_A_CHAT - items.length)))
   }
-  return { items, ...arrangement.outcome(locale.timezone) }
+  return { items, arrangement, ...arrangement.outcome(locale.timezone) }
 }
 
 async function readMessage(

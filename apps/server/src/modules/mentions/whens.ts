@@ -5,7 +5,7 @@ import { findDays, type SaidDay } from './days'
 import { findPartsOfDay, inPartOfDay } from './parts-of-day'
 import { SMALL_NUMBER, smallNumber } from './phrases'
 import type { Question } from './question'
-import { blankOut, findInPieces, withoutOverlaps, words, type Span } from './spans'
+import { blankOut, findInPieces, textBefore, withoutOverlaps, words, type Span } from './spans'
 import { judge, type Stance } from './stance'
 import { calendarOf, instantOf, wallClockAt, type WallClock } from './wall-clock'
 
@@ -33,12 +33,16 @@ export interface When extends Span {
   stance: Stance
   /** A second choice: the "Tuesday" of "Monday or Tuesday". */
   fallback: boolean
+  /** "Before 5" names the one time that is too late. */
+  deadline: boolean
 }
 
 interface Phrase extends Span {
   day?: SaidDay
   time?: ClockTime
   part?: PartOfDay
+  /** The time follows "before" or "until". */
+  bound?: boolean
 }
 
 const FROM_NOW = new RegExp(
@@ -55,6 +59,7 @@ const COMMA_GAP = new RegExp(`^\\s*[,(]\\s*${JOINING}$`, 'i')
 const LIST_GAP = /^\s*(?:,? ?(?:or|and|nor)(?: maybe| even| else)?|\/|-|–|to|through|thru)\s*(?:on |at |the )?$/i
 const SECOND_CHOICE =
   /\b(?:or(?! (?:actually|rather|wait|no))|otherwise|if not|failing that|alternatively|also)\b[^.!?]{0,25}$/i
+const UP_TO = /\b(?<!\b(?:not|nothing) )(?:before|until|till?) (?:about |around )?$/i
 const LONGEST_GAP = 40
 
 function findDelays(text: string, { instant, timezone }: Setting): Phrase[] {
@@ -135,7 +140,12 @@ function inAnswer(stance: Stance | null, question: Question | null): Stance {
   return stance === null || question === 'time' || question === 'day' ? 'wanted' : stance
 }
 
-function settle(phrase: Phrase, stance: Stance, now: WallClock, { timezone }: Setting): Omit<When, 'fallback'> {
+function settle(
+  phrase: Phrase,
+  stance: Stance,
+  now: WallClock,
+  { timezone }: Setting,
+): Omit<When, 'fallback' | 'deadline'> {
   const { start, end, part } = phrase
   let time = phrase.time && inPartOfDay(phrase.time, part)
   let day = stance === 'past' ? phrase.day?.behind : phrase.day?.ahead
@@ -163,7 +173,13 @@ export async function findWhens(text: string, setting: Setting, pause: Pause): P
 
   // Times go first and are blanked out, or "March 12, 10 in the morning" would be in the year 2010.
   const times = await findInPieces<Phrase>(text, pause, (piece: string) =>
-    withoutOverlaps([...findDelays(piece, setting), ...findClockTimes(piece, setting.expectation)]),
+    withoutOverlaps([
+      ...findDelays(piece, setting),
+      ...findClockTimes(piece, setting.expectation).map((found) => ({
+        ...found,
+        bound: UP_TO.test(textBefore(piece, found.start)),
+      })),
+    ]),
   )
   const others = await findInPieces<Phrase>(blankOut(text, times), pause, (piece: string) =>
     withoutOverlaps([
@@ -193,8 +209,10 @@ export async function findWhens(text: string, setting: Setting, pause: Pause): P
           ? previous
           : inAnswer(verdict.stance, setting.question))
     const secondChoice = (previous === 'wanted' || previous === 'incidental') && SECOND_CHOICE.test(lead)
+    const fromThen = setting.stance !== undefined || verdict.fromThen || previous === 'refused'
     for (const phrase of list) {
-      whens.push({ ...settle(phrase, stance, now, setting), fallback: secondChoice || phrase !== list[0] })
+      const deadline = Boolean(phrase.bound) && !fromThen
+      whens.push({ ...settle(phrase, stance, now, setting), fallback: secondChoice || phrase !== list[0], deadline })
     }
     readUpTo = verdict.readUpTo
     await pause()

@@ -70,11 +70,16 @@ test('the summary finds the first unseen message, also when it sorts into the mi
 test('finding covers the whole chat, ignoring case and accents', async () => {
   const { owner, chat } = await server.team()
   const filler = Array.from({ length: 420 }, (_, index) => said(`m${index}`, 1, 'cab'))
-  const lead = await chat({ messages: [said('last', 2, 'the CAFE roof, 5%'), ...filler, said('first', 0, 'Mon café')] })
+  const lead = await chat({
+    messages: [said('last', 2, 'the CAFE roof, 5%'), ...filler, said('first', 0, 'Mon café, cafe')],
+  })
   const find = async (q: string) =>
-    (await owner.get(`/leads/${lead.id}/transcript/matches?q=${encodeURIComponent(q)}`)).body.message_ids
-  expect(await find('afÉ')).toEqual(['first', 'last'])
-  expect(await find('%')).toEqual(['last'])
+    (await owner.get(`/leads/${lead.id}/transcript/matches?q=${encodeURIComponent(q)}`)).body.items
+  expect(await find('afÉ')).toEqual([
+    { message_id: 'first', count: 2 },
+    { message_id: 'last', count: 1 },
+  ])
+  expect(await find('%')).toEqual([{ message_id: 'last', count: 1 }])
   expect(await find('c_b')).toEqual([])
   expect(await find(' ')).toEqual([])
 

@@ -39,7 +39,7 @@ export const transcriptRoutes: Route[] = [
   }),
   route({
     name: 'findInTranscript',
-    summary: 'The messages of one chat that hold some text, ignoring case and accents',
+    summary: 'The messages of one chat that hold some text, and how often, ignoring case and accents',
     method: 'GET',
     path: '/leads/:id/transcript/matches',
     access: 'member',
@@ -47,7 +47,7 @@ export const transcriptRoutes: Route[] = [
     query: transcriptFindQuery,
     reply: transcriptMatches,
     handle: async ({ caller, params, query }) => ({
-      message_ids: await findInTranscript(caller.scope, params.id, query.q),
+      items: await findInTranscript(caller.scope, params.id, query.q),
     }),
   }),
   route({

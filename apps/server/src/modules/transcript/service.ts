@@ -1,5 +1,6 @@
-import { fold } from '@leadcrm/contract/text'
+import { countFolded, fold } from '@leadcrm/contract/text'
 import type {
+  MessageMatches,
   TranscriptMessage,
   TranscriptPage,
   TranscriptQuery,
@@ -122,12 +123,16 @@ export async function summarizeTranscript(
   return { ...totals!, first_new_id: firstNew?.id ?? null }
 }
 
-/** The whole chat in reading order, without holding it all in memory or keeping other requests waiting. */
-export async function* allMessages(scope: AccountScope, leadId: string): AsyncGenerator<TranscriptMessage> {
+/** The chat in reading order, whole or `after` a message, without holding it all in memory or keeping other requests waiting. */
+export async function* allMessages(
+  scope: AccountScope,
+  leadId: string,
+  after?: TranscriptMessage,
+): AsyncGenerator<TranscriptMessage> {
   const pause = createPause()
   let rows: TranscriptMessage[] = []
   do {
-    const last = rows.at(-1)
+    const last = rows.at(-1) ?? after
     rows = await selectLater(scope, { leadId, rows: ROWS_PER_READ, ...(last && positionOf(last)) })
     for (const row of rows) {
       yield row
@@ -136,12 +141,15 @@ export async function* allMessages(scope: AccountScope, leadId: string): AsyncGe
   } while (rows.length === ROWS_PER_READ)
 }
 
-/** Ids of the messages that hold the text anywhere, in reading order. */
-export async function findInTranscript(scope: AccountScope, leadId: string, text: string): Promise<string[]> {
+/** The messages that hold the text anywhere, and how often, in reading order. */
+export async function findInTranscript(scope: AccountScope, leadId: string, text: string): Promise<MessageMatches[]> {
   await requireLead(scope, leadId)
   const wanted = fold(text)
-  const ids: string[] = []
-  if (!wanted) return ids
-  for await (const message of allMessages(scope, leadId)) if (fold(message.text).includes(wanted)) ids.push(message.id)
-  return ids
+  const found: MessageMatches[] = []
+  if (!wanted) return found
+  for await (const message of allMessages(scope, leadId)) {
+    const count = countFolded(message.text, wanted)
+    if (count > 0) found.push({ message_id: message.id, count })
+  }
+  return found
 }
