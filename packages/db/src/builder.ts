@@ -4,6 +4,7 @@ import {
   DummyDriver,
   Kysely,
   type KyselyPlugin,
+  type LimitNode,
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
@@ -13,8 +14,16 @@ import {
 } from 'kysely'
 import type { Connection } from './engine'
 
+/** SQLite plans a statement afresh on every run if its LIMIT is a bare parameter, which can cost more than the run. */
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  protected override visitLimit({ limit }: LimitNode): void {
+    this.append('limit +')
+    this.visitNode(limit)
+  }
+}
+
 const DIALECTS = {
-  sqlite: { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler, Introspector: SqliteIntrospector },
+  sqlite: { Adapter: SqliteAdapter, Compiler: PlanOnceCompiler, Introspector: SqliteIntrospector },
   postgres: { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler, Introspector: PostgresIntrospector },
 }
 

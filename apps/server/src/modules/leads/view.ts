@@ -47,7 +47,7 @@ export function selectShownLeads(db: Kysely<ScopedTables>, userId: string) {
       selectFrom('tasks')
         .select('tasks.seq')
         .whereRef('tasks.lead_id', '=', 'leads.id')
-        .where('done', '=', false)
+        .where('done', '=', sql.lit(false))
         .where('deleted_at', 'is', null)
         .orderBy('due_at')
         .orderBy('tasks.seq')
