@@ -29,8 +29,17 @@ test("check 12: a website's chip narrows Leads and Reports alike, together with 
   })
 
   const search = page.getByRole('textbox', { name: 'Search' })
-  await search.fill('jose')
+  await test.step('the filter is in the address, and survives a reload', async () => {
+    await search.fill('jose')
+    await expect(page).toHaveURL(`/leads?website=${gutters.id}&status=qualified&q=jose`)
+    await page.reload()
+    await expect(search).toHaveValue('jose')
+    await expect(page.getByRole('radio', { name: gutters.label })).toBeChecked()
+    await expect(page.getByRole('tab', { name: 'Qualified', selected: true })).toBeVisible()
+  })
+
   await crm.button('Clear filters').click()
+  await expect(page).toHaveURL('/leads')
   await expectListed(['Tom Becker', 'Omar Haddad', 'José Vega'])
   await search.fill('jose')
   await expectListed(['José Vega'])
@@ -74,8 +83,11 @@ test('every place has a URL, and Back retraces the steps', async ({ crm, page, a
   }
 
   await crm.openLead('Tom Becker')
+  await crm.button('Edit').click()
+  await crm.field('Details').fill('Gate code 4471')
   await account.api(account.owner, 'DELETE', `/leads/${other.id}`)
   await expect(crm.text('This lead was deleted, or is not in your account.')).toBeVisible()
+  await expect(crm.text('Details: Gate code 4471')).toBeVisible()
   await crm.button('Go to Leads').click()
   await expect(page).toHaveURL('/leads')
 })
@@ -97,6 +109,8 @@ test('the keyboard searches, moves, opens and closes', async ({ crm, page, accou
   await page.keyboard.press('Enter')
   const opened = page.getByRole('heading', { name: 'Lena Fischer' })
   await expect(opened).toBeVisible()
+  await page.keyboard.press('Tab')
+  await expect(crm.button(crm.wide ? 'Email' : 'Back')).toBeFocused()
 
   await test.step('a sheet holds the focus, and Esc closes it alone', async () => {
     await crm.button('Status: New').press('Enter')

@@ -90,6 +90,14 @@ test('the list pages, and a reader who has scrolled down keeps their place', asy
   await expect(crm.row('Priya Nair')).toBeInViewport()
   expect((await crm.listed()).slice(0, 3)).toEqual(['Oldest', 'Priya Nair', 'Omar Haddad'])
   await expect(crm.button(/new leads?$/)).toBeHidden()
+
+  await test.step('Tab follows the rows as they are drawn, although their elements were reused', async () => {
+    await crm.row('Oldest').focus()
+    for (const name of (await crm.listed()).slice(1, 5)) {
+      await page.keyboard.press('Tab')
+      await expect(crm.row(name)).toBeFocused()
+    }
+  })
 })
 
 test('a lead is marked read only while it is really in view', async ({ crm, page, account }) => {

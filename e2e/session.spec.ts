@@ -30,7 +30,7 @@ test('sign-in gives up after 15 seconds, and Retry leads to the page that was as
 }) => {
   const lead = await account.sendChat()
   await page.clock.install()
-  await page.goto(`/leads/${lead.id}`)
+  await page.goto(`/leads/${lead.id}?status=new`)
   await signIn(crm, { ...account.owner, password: 'not the password' })
   await expect(page.getByRole('alert')).toContainText(/password/i)
 
@@ -45,6 +45,8 @@ test('sign-in gives up after 15 seconds, and Retry leads to the page that was as
   await expect(crm.text('The server took too long to answer')).toBeVisible()
   await crm.button('Retry').click()
   await expect(page.getByRole('heading', { name: 'Dana Ruiz' })).toBeVisible()
+  await crm.backToList()
+  await expect(page.getByRole('tab', { name: 'New', selected: true })).toBeVisible()
 })
 
 test('an expired token goes unnoticed; an ended session keeps the route and the draft for its user', async ({

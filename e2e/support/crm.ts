@@ -57,7 +57,7 @@ export class Crm {
     return this.rows.filter({ has: this.page.getByText(name, { exact: true }) })
   }
 
-  /** The names in the list from top to bottom. The list reuses its elements, so their order in the page says nothing. */
+  /** The names in the list from top to bottom. */
   async listed() {
     return (await textsFromTop(this.rows)).map((text) => text.split('\n')[0])
   }

@@ -3,13 +3,21 @@ import { Dimensions, StyleSheet, useColorScheme } from 'react-native'
 import { breakpoints, type Colors, palettes } from './tokens'
 import { typeScales } from './typography'
 
+const PHONE_SHORT_SIDE = 500
+
 function onResize(notify: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', notify)
   return () => subscription.remove()
 }
 
+/** A large phone on its side is over 900 points wide, and still has no room for three panes. */
+function isPhone(): boolean {
+  const { width, height } = Dimensions.get('screen')
+  return Math.min(width, height) < PHONE_SHORT_SIDE
+}
+
 function useWidthFrom(width: number): boolean {
-  return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= width)
+  return useSyncExternalStore(onResize, () => Dimensions.get('window').width >= width && !isPhone())
 }
 
 /** From 900 px: the sidebar, with list and detail side by side. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native'
-import { radius } from '@/theme/tokens'
-import { themedStyles } from '@/theme/use-theme'
+import { radius, size } from '@/theme/tokens'
+import { themedStyles, useWide } from '@/theme/use-theme'
 import { Tappable, type TappableProps } from './Tappable'
 import { Txt } from './Txt'
 
@@ -32,7 +32,7 @@ interface ChipGroupProps<Value> {
   choices: readonly Choice<Value>[]
   value: Value
   onChange: (value: Value) => void
-  /** One line that scrolls sideways, in place of wrapping. */
+  /** Takes little room however many there are: one line that scrolls sideways, or for a mouse a few that scroll down. */
   scrolls?: boolean
   style?: StyleProp<ViewStyle>
 }
@@ -47,8 +47,9 @@ export function ChipGroup<Value>({
   style,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles()
+  const sideways = !useWide() && scrolls
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wrapping, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, !sideways && styles.wrapping, style]}>
       {choices.map((choice) => (
         <Chip
           key={String(choice.value)}
@@ -64,7 +65,7 @@ export function ChipGroup<Value>({
   if (!scrolls) return group
   return (
     <ScrollView
-      horizontal
+      horizontal={sideways}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.line}
@@ -87,5 +88,5 @@ const useStyles = themedStyles((colors, wide) => ({
   selected: { backgroundColor: colors.text },
   group: { flexDirection: 'row', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
-  line: { flexGrow: 0, flexShrink: 0 },
+  line: { flexGrow: 0, flexShrink: 0, maxHeight: wide ? 2.5 * size.target : undefined },
 }))

@@ -34,9 +34,11 @@ export function Page({ title, actions, scroll, scrollRef, narrow, footer, childr
       {use(PageNotice)}
       {title ? (
         <View style={[styles.header, narrow && styles.narrow]}>
-          <Txt role="heading" variant="title" numberOfLines={1} style={styles.title}>
-            {title}
-          </Txt>
+          <View style={styles.title}>
+            <Txt role="heading" variant="title" numberOfLines={1}>
+              {title}
+            </Txt>
+          </View>
           {actions}
         </View>
       ) : null}
@@ -63,9 +65,10 @@ const useStyles = themedStyles((colors, wide) => {
   const paddingHorizontal = wide ? space.lg : space.md
   return {
     page: { flex: 1, backgroundColor: colors.content },
-    header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal },
+    // On a small phone, or with large text, the actions drop below the title.
+    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingHorizontal },
     narrow: { paddingHorizontal: space.md },
-    title: { flex: 1 },
+    title: { minHeight: 60, flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
     column: {
       flexGrow: 1,
       width: '100%',

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { between, useSpring } from '@/theme/motion'
@@ -7,6 +7,9 @@ import { floatingShadow, radius, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
 import { IconButton } from './IconButton'
 import { Txt } from './Txt'
+
+/** Sooner than this, a tap outside is the second half of the double tap that opened the sheet. */
+const DOUBLE_TAP_MS = 400
 
 interface SheetProps {
   open: boolean
@@ -42,12 +45,13 @@ function SheetPanel({ title, onClose, children, footer, roomy }: Omit<SheetProps
   const wide = useWide()
   const insets = useSafeAreaInsets()
   const shown = useSpring(1, 0)
+  const [openedAt] = useState(Date.now)
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
       {/* A plain responder and not a button, so that keyboard focus never lands on the backdrop. */}
       <Animated.View
         aria-hidden
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={() => Date.now() - openedAt > DOUBLE_TAP_MS}
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, styles.scrim, { opacity: shown }]}
       />

@@ -33,6 +33,7 @@ export function Txt({
         { color: colors[tone] },
         weight && { fontFamily: fontFamilies[weight] },
         tabular && styles.tabular,
+        text.numberOfLines === 1 && styles.label,
         centered && styles.centered,
         style,
       ]}
@@ -42,5 +43,7 @@ export function Txt({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // A name in Arabic or Hebrew keeps its direction, and lines up with the names around it.
+  label: { textAlign: 'left' },
   centered: { textAlign: 'center' },
 })

@@ -34,7 +34,7 @@ export function AlertBanner({ title, body, onOpen, onDismiss }: AlertBannerProps
       <Tappable feedback="row" onPress={onOpen} frameStyle={styles.grow} style={styles.open}>
         <Icon glyph={Bell} tone="accent" />
         <View style={styles.grow}>
-          <Txt weight="medium" numberOfLines={1}>
+          <Txt weight="medium" numberOfLines={2}>
             {title}
           </Txt>
           <Txt variant="secondary" tone="secondary" numberOfLines={2}>

@@ -1,6 +1,7 @@
 import { CHANNELS, channelOf, type Push, type PushType, replacementKey } from '@leadcrm/contract/pushes'
 import { type Href, router } from 'expo-router'
 import { create } from 'zustand'
+import { clearLeadFilter } from '@/features/leads/list/list-filter'
 import { hasAttention } from '@/platform/attention'
 import { allOf, type Unsubscribe } from '@/platform/listeners'
 import { readNotificationPermission } from '@/platform/notification-permission'
@@ -87,7 +88,10 @@ export function openAlert(tap: NotificationTap): void {
   if (tap.push_id) void claim([tap.push_id])
   const open = tap.type && handlers.get(tap.type)?.open
   if (open) return open(tap)
-  router.navigate((tap.lead_id ? `/leads/${encodeURIComponent(tap.lead_id)}` : '/leads') as Href)
+  if (tap.lead_id) return router.navigate(`/leads/${encodeURIComponent(tap.lead_id)}` as Href)
+  // An alert about several leads, which the list's filters might hide.
+  clearLeadFilter()
+  router.navigate('/leads')
 }
 
 /** Shows each of a gateway's pushes once, and follows its taps. */

@@ -28,8 +28,9 @@ export function summarize(pushes: Push[]): AlertSummary {
   if (only && all.length === 1) return { title: only.title, body: only.body, subject: only }
   return {
     title: [...counted(arrivals.length, 'new lead'), ...counted(others.length, 'update')].join(' and '),
+    // "New lead: Dana Ruiz" gives its name alone, since the title has said the rest.
     body: all
-      .map((push) => push.title)
+      .map(({ type, title }) => (type === 'created' ? title.slice(title.indexOf(':') + 1).trim() : title))
       .slice(0, 3)
       .join(' · '),
     subject: null,

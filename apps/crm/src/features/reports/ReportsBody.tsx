@@ -83,6 +83,8 @@ const useStyles = themedStyles((colors, wide) => ({
   tile: {
     flexGrow: 1,
     flexBasis: wide ? '15%' : '30%',
+    // A small phone gets two to a line, so that no label wraps.
+    minWidth: 104,
     gap: 2,
     padding: 12,
     borderRadius: radius.card,

@@ -1,7 +1,7 @@
-import { REPORT_PERIODS, type ReportPeriod } from '@leadcrm/contract/reports'
+import { REPORT_PERIODS } from '@leadcrm/contract/reports'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useCanSave } from '@/api/connection'
 import { getReport } from '@/api/generated'
 import { keys } from '@/api/query-keys'
@@ -12,6 +12,7 @@ import { ChipGroup } from '@/components/ui/Chip'
 import { Page } from '@/components/ui/Page'
 import { space } from '@/theme/tokens'
 import { useWide } from '@/theme/use-theme'
+import { choosePeriod, usePeriod } from './period'
 import { ReportsBody } from './ReportsBody'
 
 const PERIODS = REPORT_PERIODS.map((value) => ({ value, label: `${value} days` }))
@@ -21,7 +22,7 @@ const NEW_DAY_CHECK_MS = 5 * 60_000
 export function ReportsScreen(): ReactNode {
   const wide = useWide()
   const online = useCanSave()
-  const [days, setDays] = useState<ReportPeriod>('30')
+  const { days } = usePeriod()
   const choice = { days, website_ids: useWebsiteChoice() }
   const query = useQuery({
     queryKey: [...keys.reports, choice],
@@ -32,10 +33,7 @@ export function ReportsScreen(): ReactNode {
   })
 
   return (
-    <Page
-      title="Reports"
-      actions={<ChipGroup scrolls label="Period" choices={PERIODS} value={days} onChange={setDays} />}
-    >
+    <Page title="Reports" actions={<ChipGroup label="Period" choices={PERIODS} value={days} onChange={choosePeriod} />}>
       <WebsiteChips inset={wide ? space.lg : space.md} />
       {query.data && (online || !query.isPlaceholderData) ? (
         <ReportsBody report={query.data} outdated={query.isPlaceholderData} />

@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font'
 import { DarkTheme, DefaultTheme, Slot, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native'
 import '@/features/files/forget-files'
 import { ToastHost } from '@/components/ui/Toast'
 import { SessionRoot } from '@/features/session/SessionRoot'
+import { ignoreStrayDoubleClicks } from '@/platform/double-clicks'
 import { fontFiles } from '@/theme/typography'
 import { useColors } from '@/theme/use-theme'
 
@@ -14,6 +15,7 @@ export function RootFrame(): ReactNode {
   const colors = useColors()
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme
   const [fontsLoaded, fontError] = useFonts(fontFiles)
+  useEffect(() => ignoreStrayDoubleClicks(), [])
   // A browser redraws its text when the font arrives; a phone does not.
   if (!fontsLoaded && !fontError && Platform.OS !== 'web') return null
 

@@ -11,6 +11,7 @@ import { ReminderHost } from '@/features/reminders/ReminderHost'
 import { RingBanner } from '@/features/reminders/RingBanner'
 import { radius, size, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
+import { ChoicesInAddress } from './ChoicesInAddress'
 import { OfflineStrip } from './OfflineStrip'
 import { Scene } from './Scene'
 import { Sidebar } from './Sidebar'
@@ -42,6 +43,7 @@ export function Shell(): ReactNode {
         },
       ]}
     >
+      {Platform.OS === 'web' && <ChoicesInAddress />}
       {wide && <Sidebar />}
       <View role="main" style={[styles.main, wide && styles.card]}>
         {wide && NOTICES}

@@ -29,7 +29,9 @@ function badge(count: number | undefined, says: string, urgent: boolean = false)
 export function useDestinations(bar: 'tabs' | 'sidebar'): Destination[] {
   const unread = useUnreadCounts().data
   const rung = useRungCount()
-  const pathname = usePathname()
+  const address = usePathname()
+  // In the tab bar, Account is a part of Settings.
+  const pathname = bar === 'tabs' && address === '/account' ? '/settings' : address
   const withAccount = useCanAdminister() && bar === 'sidebar'
 
   const places: Omit<Destination, 'current'>[] = [

@@ -20,6 +20,9 @@ import { InfoRow, InfoSection } from './InfoParts'
 import { SameVisitor } from './SameVisitor'
 import { StatusPicker } from './StatusPicker'
 
+/** A longer name may be cut short in the header. */
+const SHORT_NAME = 20
+
 export function InfoTab({ lead }: { lead: Lead }): ReactNode {
   const wide = useWide()
   const roomy = useRoomy()
@@ -71,6 +74,7 @@ export function InfoTab({ lead }: { lead: Lead }): ReactNode {
           {!roomy && edit}
         </View>
       </InfoRow>
+      {lead.name.length > SHORT_NAME && <InfoRow label="Name" value={lead.name} />}
       <InfoRow label="Website" value={website} />
       <InfoRow label="Email" {...reachable('email', lead.email, 'Not a valid email address')} />
       <InfoRow label="Phone" {...reachable('call', lead.phone, 'Not a valid phone number')} />

@@ -2,12 +2,13 @@ import type { Lead } from '@leadcrm/contract/leads'
 import Mail from 'lucide-react-native/icons/mail'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Phone from 'lucide-react-native/icons/phone'
-import type { ReactNode } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { View } from 'react-native'
 import { BackButton } from '@/components/common/BackButton'
 import { Button } from '@/components/ui/Button'
 import { Txt } from '@/components/ui/Txt'
 import { RemindMe } from '@/features/reminders/RemindMe'
+import { useArrivalFocus } from '@/lib/use-arrival-focus'
 import { useNow } from '@/lib/use-now'
 import { space } from '@/theme/tokens'
 import { themedStyles, useRoomy, useWide } from '@/theme/use-theme'
@@ -30,9 +31,11 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactNode {
   const contact = useContact(lead)
   const step = nextStep(lead, useNow())
   const first = CHANNELS.find(({ channel }) => contact.can(channel))?.channel
+  const start = useRef<View>(null)
+  useArrivalFocus(start)
 
   return (
-    <View style={[styles.header, roomy && styles.oneLine]}>
+    <View ref={start} style={[styles.header, roomy && styles.oneLine]}>
       <View style={[styles.identity, roomy && styles.grow]}>
         <BackButton to="/leads" frameStyle={styles.back} />
         <View style={styles.grow}>

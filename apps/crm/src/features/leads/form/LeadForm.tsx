@@ -12,12 +12,12 @@ import { Button } from '@/components/ui/Button'
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog'
 import { Page } from '@/components/ui/Page'
 import { useHotkeys } from '@/lib/use-hotkeys'
-import { type Draft, useDraft } from '@/platform/drafts'
+import type { Draft } from '@/platform/drafts'
 import { completionHaptic } from '@/theme/haptics'
 import { useWide } from '@/theme/use-theme'
 import { ConflictNotice } from './ConflictNotice'
 import { LeadFields } from './LeadFields'
-import { type Basis, type LeadDraft, useLeadForm } from './use-lead-form'
+import { type Basis, type LeadDraft, useLeadDraft, useLeadForm } from './use-lead-form'
 
 interface LeadFormProps {
   title: string
@@ -28,7 +28,7 @@ interface LeadFormProps {
 }
 
 export function LeadForm(props: LeadFormProps): ReactNode {
-  const storage = useDraft<LeadDraft>(`lead-form/${props.fresh.base?.id ?? 'new'}`)
+  const storage = useLeadDraft(props.fresh.base?.id)
   const currency = useMe().data?.account.currency
   if (!storage.ready || !currency) return <Page title={props.title} />
   return <LeadFormBody {...props} storage={storage} currency={currency} />
@@ -86,7 +86,7 @@ function LeadFormBody({
       }
     >
       <SavingOffline />
-      {failure && <Banner icon={CircleAlert} tone="danger" title="Not saved" message={failure} />}
+      {failure && online && <Banner icon={CircleAlert} tone="danger" title="Not saved" message={failure} />}
       {setAside && <ConflictNotice mine={setAside} onReapply={form.reapply} onDrop={form.dropSetAside} />}
       {form.restored && !setAside && (
         <Banner

@@ -4,7 +4,7 @@ import { type Control, useForm } from 'react-hook-form'
 import { ApiProblem, messageOf } from '@/api/problem'
 import { showToast } from '@/components/ui/Toast'
 import { askAboutOpenTasks } from '@/features/follow-up/OpenTasksSheet'
-import type { Draft } from '@/platform/drafts'
+import { type Draft, useDraft } from '@/platform/drafts'
 import { showSavedLead } from '../lead-queries'
 import { checkValues, fieldsOf, type FormValues, typedChanges, valuesOf } from './form-values'
 import { saveEdit, saveNew } from './save-lead'
@@ -45,6 +45,11 @@ interface LeadForm {
   dropSetAside: () => void
   startOver: () => void
   discard: () => void
+}
+
+/** `leadId` is undefined for a new lead. */
+export function useLeadDraft(leadId: string | undefined): Draft<LeadDraft> {
+  return useDraft<LeadDraft>(`lead-form/${leadId ?? 'new'}`)
 }
 
 function isUnsaved({ start, setAside }: Basis, values: FormValues): boolean {
