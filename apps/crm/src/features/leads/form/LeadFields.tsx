@@ -35,6 +35,9 @@ export function LeadFields({ control, websites, currency, autoFocus, readOnly, o
       <ChosenField
         control={control}
         name="website_id"
+        hint={
+          websites.length === 0 ? 'No website is active. An owner can add one under Account, in a browser.' : undefined
+        }
         choices={websites.map(({ id, label }) => ({ value: id, label }))}
       />
       <ChosenField control={control} name="status" choices={STATUS_CHOICES} />
@@ -80,10 +83,15 @@ function TypedField({
   )
 }
 
-function ChosenField({ control, name, choices }: Wired & { choices: Choice<string>[] }): ReactNode {
+function ChosenField({
+  control,
+  name,
+  choices,
+  hint,
+}: Wired & { choices: Choice<string>[]; hint?: string }): ReactNode {
   const { field, fieldState } = useController({ control, name })
   return (
-    <Field label={FIELD_LABELS[name]} error={fieldState.error?.message}>
+    <Field label={FIELD_LABELS[name]} hint={hint} error={hint ? undefined : fieldState.error?.message}>
       <ChipGroup label={FIELD_LABELS[name]} choices={choices} value={field.value} onChange={field.onChange} />
     </Field>
   )

@@ -25,8 +25,9 @@ export function NewLeadScreen(): ReactNode {
   }
 
   // The website that the list is narrowed to, or the only one. Otherwise a guess would misfile the lead.
-  const likely = websites.data.filter((website) => website.active && (!filteredId || website.id === filteredId))
-  const start = blankValues((likely.length === 1 && likely[0]?.id) || '')
+  const active = websites.data.filter((website) => website.active)
+  const likely = active.length === 1 ? active[0] : active.find((website) => website.id === filteredId)
+  const start = blankValues(likely?.id ?? '')
   return (
     <LeadForm
       title="Add lead"
