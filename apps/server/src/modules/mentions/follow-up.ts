@@ -64,26 +64,23 @@ function clashes(a: Slot, b: Slot): boolean {
 }
 
 /** In passing, a day or an hour alone ("I dropped it at 10") arranges nothing. It takes both, or a request to add to. */
-function isBackedUp(when: When, whens: When[], known: Slot): boolean {
-  const timed = (other: Slot): boolean => Boolean(other.time ?? other.part)
-  if (timed(when) && (when.day ?? known.day) !== undefined) return true
-  return whens.some(
-    (other: When) =>
-      other !== when && (other.stance === 'wanted' || (other.stance === 'incidental' && !clashes(when, other))),
-  )
+function arranges(whens: When[], known: Slot): boolean {
+  const said = whens.filter(({ stance }: When) => stance === 'wanted' || stance === 'incidental')
+  const dated = [known, ...said].some(({ day }: Slot) => day !== undefined)
+  return said.some(({ stance, time, part }: When) => stance === 'wanted' || (dated && (time ?? part)))
 }
 
 const MOST_CHOICES = 8
 
 /** What one message asks for, first choice first. Choices share what only one of them says: "Monday or Tuesday at 3". */
 export function choicesIn(whens: When[], known: Slot = {}): Slot[] {
+  if (!arranges(whens, known)) return []
   const choices: Slot[] = []
   for (const said of whens) {
     const when = said.deadline ? { ...said, time: undefined } : said
     if (when.day === undefined && !when.time && !when.part) continue
     const fillsAGap = when.fallback ? choices.length > 0 : !clashes(when, known) && !clashes(when, choices[0] ?? {})
-    if (when.stance !== 'wanted' && !(when.stance === 'incidental' && fillsAGap && isBackedUp(when, whens, known)))
-      continue
+    if (when.stance !== 'wanted' && !(when.stance === 'incidental' && fillsAGap)) continue
     if (when.fallback || choices.length === 0) {
       if (choices.length < MOST_CHOICES) choices.push(amend({}, when))
     } else choices.splice(0, choices.length, ...choices.map((choice: Slot) => amend(choice, when)))
