@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test'
 import { ActivityPane } from './support/activity'
 import { ChatPane, said } from './support/chat'
+import { Crm } from './support/crm'
 import { expect, test } from './support/fixtures'
 
 const inHours = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString()
@@ -188,6 +189,27 @@ test('nothing typed is lost, and a long history pages and can be linked into', a
     await expect(pane.entry('Wants slate')).toHaveCount(1)
     await expect(pane.drafts).toHaveCount(0)
   })
+
+  await test.step('a draft that was saved after all, or in another tab, is not offered again', async () => {
+    const held = new Promise<Route>((hold) => void nextSave(async (route) => hold(route)))
+    await pane.start('Add note')
+    await crm.field('Note').fill('Dog in the yard')
+    await pane.save()
+    await (await held).fetch()
+    await page.reload()
+    await expect(pane.entry('Dog in the yard')).toBeVisible()
+    await expect(pane.drafts).toHaveCount(0)
+
+    const other = new ActivityPane(new Crm(await context.newPage()))
+    await other.crm.page.goto(activityOf(dana))
+    await other.start('Add note')
+    await other.crm.field('Note').fill('Ladder is in the shed')
+    await expect(pane.drafts).toContainText('Ladder is in the shed')
+    await other.save()
+    await expect(pane.drafts).toHaveCount(0)
+    await pane.start('Add note')
+    await expect(crm.field('Note')).toHaveValue('')
+  })
 })
 
 test('from an alert to a logged call, and from the chat to the next step', async ({
@@ -234,6 +256,7 @@ test('from an alert to a logged call, and from the chat to the next step', async
   await test.step('completing the last task offers the next, and a colleague who is given it is alerted', async () => {
     await crm.tab('Activity')
     await expect(pane.entry('You called · Voicemail')).toBeVisible()
+    await expect(pane.entry('You moved New to Prospecting')).toBeVisible()
     await pane.task('Call again').getByRole('checkbox').click()
     await crm.button('Add next task').click()
     await crm.field('Title').fill('Visit')

@@ -102,7 +102,20 @@ test('check 7: a reminder shows in Reminders, rings once across tabs, and stays 
     await context.setOffline(false)
     await expect.poll(async () => (await notificationsIn(page)).at(-1)).toEqual(notification)
     await page.reload()
-    await bannerIn(page).getByRole('button', { name: 'Done' }).click()
+  })
+
+  await test.step('a double tap on Done answers one reminder, and not the next too', async () => {
+    await ringNow(account, await addTask(account, lead.id, 'Send quote', fromNow(DAY)))
+    await expect(bannerIn(page)).toContainText(/Send quote.*1 more/)
+    const done = bannerIn(page).getByRole('button', { name: 'Done' })
+    await page.clock.setFixedTime(Date.now() + MINUTE)
+    await done.click()
+    await expect(bannerIn(page)).toContainText('Call back')
+    await done.click()
+    await expect(rowsIn(page)).toHaveText([/Call back/, /Yearly check/])
+    await expect(bannerIn(page)).toContainText('Call back')
+    await page.clock.setSystemTime(Date.now() + 2 * MINUTE)
+    await done.click()
     await expect(rowsIn(page)).toHaveText([/Yearly check/])
     await expect(bannerIn(page)).toHaveCount(0)
     await expect(crm.place('Reminders')).toHaveAccessibleName('Reminders')
@@ -110,7 +123,7 @@ test('check 7: a reminder shows in Reminders, rings once across tabs, and stays 
 
   await crm.goTo('Settings')
   await crm.button('Send a test reminder').click()
-  await expect.poll(() => notificationsIn(page)).toMatchObject([{ title: 'Test reminder' }])
+  await expect.poll(() => notificationsIn(page)).toMatchObject([{ title: 'Send quote' }, { title: 'Test reminder' }])
 })
 
 test('Remind me fills the Reminders screen, which sorts, filters, snoozes and reads offline', async ({

@@ -4,6 +4,9 @@ import { fireEvent, launch, leaveApp, press, returnToApp, screen, signIn, type, 
 import { elsewhere, newTeam, sendChat } from './harness/stage'
 
 const PICKED = new Date(2099, 4, 4, 10, 30)
+const MINUTE = 60_000
+const realNow = Date.now
+afterEach(() => void (Date.now = realNow))
 const QUESTION = 'How did it go with Dana Ruiz?'
 
 // Android's two dialogs. Each sets its own part of the time that it was opened with, and leaves the rest.
@@ -82,7 +85,13 @@ test('a task is timed with the system’s picker and swiped, and a call is logge
   launch()
   await screen.findByText(QUESTION)
   await press('No answer', 'radio')
-  await press('Tomorrow morning', 'radio')
+
+  // The hour counts from the tap, however long the question has been waiting.
+  leaveApp()
+  Date.now = () => realNow() + 40 * MINUTE
+  returnToApp()
+  await press('In 1 hour', 'radio')
+  await screen.findByRole('radio', { name: 'In 1 hour', checked: true })
   await save()
   await waitFor(async () =>
     expect(await colleague('GET', `/leads/${lead.id}`)).toMatchObject({
@@ -91,5 +100,6 @@ test('a task is timed with the system’s picker and swiped, and a call is logge
       next_task: { title: 'Call again', remind_offset_min: 0 },
     }),
   )
+  expect(Date.parse((await tasks()).find(({ done }: any) => !done).due_at)).toBeGreaterThan(realNow() + 80 * MINUTE)
   expect((await colleague('GET', `/leads/${lead.id}/notes`)).items).toHaveLength(1)
 })

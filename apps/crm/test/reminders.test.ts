@@ -100,8 +100,18 @@ test('check 7: a task due in 20 minutes with a 15-minute reminder rings 5 minute
   const quoteNotification = shownFor(quote)
   centre.tap(quoteNotification, 'call')
   await waitFor(() => expect(opened).toEqual(['tel:3125550142']))
+  // The question after the call is about that reminder's task, though another is due sooner. It gives way to Snooze.
+  await web('POST', tasks, { title: 'Long overdue', due_at: inMinutes(-600) })
+  leaveApp()
+  returnToApp()
+  const completesQuote = { name: 'Complete “Send quote”', checked: true }
+  await screen.findByRole('switch', completesQuote)
   centre.tap(quoteNotification, 'snooze')
+  await screen.findByText('Dana Ruiz · Send quote')
+  expect(screen.queryByRole('switch', completesQuote)).toBeNull()
   await press(/^1 hour/)
+  await screen.findByText(/^How did it go/)
+  await press('Not now')
   await waitFor(() => expect(armedTitles()).toEqual(['Send quote']))
   const snoozed = await web('GET', `${tasks}/${quote.id}`)
   expect(snoozed.due_at).toBe(quote.due_at)

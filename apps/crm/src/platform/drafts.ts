@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react'
 import { create } from 'zustand'
+import { onChangedElsewhere } from './tabs'
 import { createQueue } from './turns'
 import { onUserStorageErased, userStorage } from './user-storage'
 
@@ -32,6 +33,12 @@ function store(name: string, value: unknown): Promise<void> {
 }
 
 const inTurn = createQueue()
+
+// Otherwise this tab would go on offering a draft that another has saved, and saving it again would overwrite that.
+onChangedElsewhere((storageKey) => {
+  const name = Object.keys(useDrafts.getState()).find((each) => storageKey.endsWith(`/${each}`))
+  if (name) void inTurn(async () => useDrafts.setState({ [name]: await userStorage.read(name) }))
+})
 
 /** Changes part of a draft that has been read. Storage is edited too, not overwritten: another tab may have added to it. */
 export function editDraft<Value>(key: string, edit: (draft: Value | null) => Value | null): void {

@@ -13,6 +13,9 @@ export function reloadWhenChangedElsewhere(_storageKey: string): Unsubscribe {
   return () => undefined
 }
 
+/** Hears of each stored value that another tab changes. */
+export function onChangedElsewhere(_listener: (storageKey: string) => void): void {}
+
 /** Puts a count in the tab's title. */
 export function showCountInTitle(_count: string | null): Unsubscribe {
   return () => undefined

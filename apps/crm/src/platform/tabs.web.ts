@@ -38,6 +38,10 @@ export function reloadWhenChangedElsewhere(storageKey: string): Unsubscribe {
   return () => window.removeEventListener('storage', onStorage)
 }
 
+export function onChangedElsewhere(listener: (storageKey: string) => void): void {
+  window.addEventListener('storage', ({ key }) => key !== null && listener(key))
+}
+
 export function showCountInTitle(count: string | null): Unsubscribe {
   function apply(prefix: string): void {
     const title = prefix + document.title.replace(/^\(\d+\+?\) /, '')

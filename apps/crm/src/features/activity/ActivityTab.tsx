@@ -17,7 +17,7 @@ import type { Glyph } from '@/components/ui/Icon'
 import { BottomBar } from '@/components/ui/Page'
 import { EmptyState } from '@/components/ui/States'
 import { openSheet } from '@/features/follow-up/sheets'
-import { useNow } from '@/lib/use-now'
+import { useRingingNow } from '@/features/reminders/agenda'
 import { size, space } from '@/theme/tokens'
 import { themedStyles, useWide } from '@/theme/use-theme'
 import type { LinkTarget } from './activity-queries'
@@ -71,7 +71,7 @@ export function ActivityTab({ lead }: { lead: Lead }): ReactNode {
 
 function ActivityList({ lead, target }: { lead: Lead; target: LinkTarget | null }): ReactNode {
   const styles = useStyles()
-  const now = useNow()
+  const now = useRingingNow()
   const list = useRef<FlashListRef<Row>>(null)
   const [only, setOnly] = useState<ActivityKind>()
   const [menuFor, setMenuFor] = useState<Change | null>(null)

@@ -80,10 +80,11 @@ export function EventEntry({ event, now }: { event: LeadEvent; now: number }): R
   if (type === 'created' && actor === 'operator') {
     return <Entry icon={MessageSquare} line={summary} at={created_at} now={now} />
   }
-  const line = `${nameOf(event.actor_id, event.actor_name)} ${EVENTS[type].did}`
+  const move = type === 'status_changed' ? /^Status: (.+) → (.+)$/.exec(summary) : null
+  const line = `${nameOf(event.actor_id, event.actor_name)} ${move ? `moved ${move[1]} to ${move[2]}` : EVENTS[type].did}`
   return (
     <Entry icon={EVENTS[type].icon} line={line} at={created_at} now={now}>
-      {type !== 'created' && <LongText variant="secondary" text={summary} />}
+      {type !== 'created' && !move && <LongText variant="secondary" text={summary} />}
     </Entry>
   )
 }

@@ -1,8 +1,9 @@
 import type { ActivityKind } from '@leadcrm/contract/activity'
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { hasCode } from '@/api/problem'
-import { useLeadDrafts } from '@/features/follow-up/drafts'
+import { hasArrived } from '@/features/follow-up/arrived'
+import { dropDraft, useLeadDrafts } from '@/features/follow-up/drafts'
 import { useSheet } from '@/features/follow-up/sheets'
 import { type LinkTarget, useHistory, useLinkedRecord, useOpenTasks, usePinnedNotes } from './activity-queries'
 import { usePendingChanges } from './changes'
@@ -29,6 +30,14 @@ export function useActivity(leadId: string, only: ActivityKind | undefined, targ
   const awaited = [everything, tasks, pinned].find((query) => !query.data)
   // Until a filter's own list has loaded, and offline, it picks from the full one.
   const entries = (history.data ?? everything.data)?.pages.flatMap((page) => page.items) ?? []
+
+  const listed = entries.flatMap((entry) =>
+    entry.kind === 'event' ? [] : entry.kind === 'note' ? entry.note : entry.task,
+  )
+  const arrivedId = drafts.find((draft) => hasArrived(draft, [...listed, ...(tasks.data ?? [])]))?.id
+  useEffect(() => {
+    if (arrivedId) dropDraft(leadId, arrivedId)
+  }, [leadId, arrivedId])
 
   // Decided once for each link, so that the entry does not move as more pages load.
   const [link, setLink] = useState<{ id: string; loaded: boolean } | null>(null)

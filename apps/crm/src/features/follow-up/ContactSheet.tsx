@@ -2,8 +2,10 @@ import { fieldErrors } from '@leadcrm/contract/fields'
 import type { Lead } from '@leadcrm/contract/leads'
 import { type ContactOutcome, contactOutcome, newNote, OUTCOME_LABELS } from '@leadcrm/contract/notes'
 import { shorten } from '@leadcrm/contract/text'
+import type { Task } from '@leadcrm/contract/tasks'
 import { type ReactNode, useState } from 'react'
 import { Keyboard } from 'react-native'
+import { useMe } from '@/api/account-queries'
 import { ChipGroup } from '@/components/ui/Chip'
 import { DateTimeField } from '@/components/ui/DateTimeField'
 import { Field } from '@/components/ui/Field'
@@ -11,7 +13,7 @@ import { TextField } from '@/components/ui/TextField'
 import { Toggle } from '@/components/ui/Toggle'
 import type { Channel } from '@/features/leads/contact-links'
 import { NoteField } from '@/features/notes/NoteField'
-import { quickTimes } from '@/features/tasks/quick-times'
+import { QuickTimeChips } from '@/features/tasks/QuickTimeChips'
 import { checkTask } from '@/features/tasks/task-form'
 import { newId } from '@/platform/ids'
 import { size } from '@/theme/tokens'
@@ -23,10 +25,14 @@ import { useDraftForm } from './use-draft-form'
 
 const OUTCOMES = contactOutcome.options.map((value) => ({ value, label: OUTCOME_LABELS[value] }))
 const PRESUMED: Record<Channel, ContactOutcome | null> = { call: null, text: 'texted', email: 'emailed' }
-const NO_TASK = 'none'
 
 function isUnsaved({ body, next }: ContactDraft): boolean {
   return body.trim() !== '' || next !== null
+}
+
+/** Someone who calls from their own reminder, once it has rung, is doing that task. */
+function isAnswered({ assignee_id, remind_at }: Task, myId: string): boolean {
+  return assignee_id === myId && remind_at !== null && Date.parse(remind_at) <= Date.now()
 }
 
 interface ContactSheetProps {
@@ -36,21 +42,26 @@ interface ContactSheetProps {
 
 /** One sheet closes the loop: how it went, what comes next, and the status. */
 export function ContactSheet({ lead, request }: ContactSheetProps): ReactNode {
-  const { channel = 'call' } = request
+  const { channel = 'call', task } = request
+  const myId = useMe().data!.user.id
   const blank = {
     kind: 'contact',
     outcome: PRESUMED[channel],
     body: '',
     next: null,
     startProspecting: true,
-    completes: null,
+    completes: task && isAnswered(task, myId) ? task : null,
   } as const
   const form = useDraftForm<ContactDraft>(request, blank, isUnsaved)
   const { draft, change } = form
   const { next } = draft
-  const [times] = useState(() => quickTimes(Date.now()).map(({ label, at }) => ({ label, value: at })))
   // Saving changes both of these, and the sheet must not shift under a finger.
-  const [{ openTask, wasNew }] = useState({ openTask: lead.next_task, wasNew: lead.status === 'new' })
+  const [{ openTask, wasNew }] = useState({
+    openTask: draft.completes ?? task ?? lead.next_task,
+    wasNew: lead.status === 'new',
+  })
+  // Kept through None and back, in case a save that seemed to fail has already made the task.
+  const [nextId] = useState(() => next?.id ?? newId())
   const [triedAt, setTriedAt] = useState(0)
 
   const check = (now: number): Record<string, string> => ({
@@ -65,12 +76,12 @@ export function ContactSheet({ lead, request }: ContactSheetProps): ReactNode {
     setTriedAt(Date.now())
     Keyboard.dismiss()
     if (Object.keys(check(Date.now())).length > 0) return
-    form.submit(() => logContact(lead, draft, openTask?.id === draft.completes ? openTask : undefined))
+    form.submit(() => logContact(lead, draft))
   }
 
   const chooseTime = (due_at: string | null): void => {
     const title = draft.outcome === 'voicemail' || draft.outcome === 'no_answer' ? 'Call again' : 'Follow up'
-    change({ next: due_at === NO_TASK ? null : { id: newId(), title, ...next, due_at } })
+    change({ next: { id: nextId, title, ...next, due_at } })
   }
 
   return (
@@ -90,10 +101,10 @@ export function ContactSheet({ lead, request }: ContactSheetProps): ReactNode {
         onChangeText={(body) => change({ body })}
       />
       <Field label="Next task">
-        <ChipGroup
+        <QuickTimeChips
           label="Next task"
-          choices={[{ value: NO_TASK, label: 'None' }, ...times]}
-          value={next ? next.due_at : NO_TASK}
+          none={{ chosen: !next, onChoose: () => change({ next: null }) }}
+          value={next?.due_at ?? null}
           onChange={chooseTime}
         />
       </Field>
@@ -116,9 +127,9 @@ export function ContactSheet({ lead, request }: ContactSheetProps): ReactNode {
       )}
       {openTask && (
         <Toggle
-          label={`Complete “${shorten(openTask.title, 60)}”`}
-          value={draft.completes === openTask.id}
-          onChange={(on) => change({ completes: on ? openTask.id : null })}
+          label={`Complete ${openTask.assignee_id === myId ? '' : `${openTask.assignee_name}’s task `}“${shorten(openTask.title, 60)}”`}
+          value={draft.completes !== null}
+          onChange={(on) => change({ completes: on ? openTask : null })}
         />
       )}
       {wasNew && (

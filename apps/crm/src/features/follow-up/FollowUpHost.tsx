@@ -4,6 +4,7 @@ import { leadHref } from '@/components/common/lead-links'
 import { takeOverPushes } from '@/features/alerts/delivery'
 import { useLead } from '@/features/leads/lead-queries'
 import { NoteSheet } from '@/features/notes/NoteSheet'
+import { useSnoozing } from '@/features/reminders/answers'
 import { TaskSheet } from '@/features/tasks/TaskSheet'
 import { watchForReturn } from './contact-return'
 import { ContactSheet } from './ContactSheet'
@@ -18,8 +19,10 @@ takeOverPushes('task_assigned', {
 /** Mounted once, so that a sheet can open over any screen. */
 export function FollowUpHost(): ReactNode {
   const { request, serial } = useSheet()
+  // A notification's Snooze can come at any time, and iOS presents one sheet at once. The form waits as a draft.
+  const snoozing = useSnoozing(({ task }) => task !== null)
   useEffect(() => watchForReturn(), [])
-  return request && <RequestedSheet key={serial} request={request} />
+  return request && !snoozing && <RequestedSheet key={serial} request={request} />
 }
 
 function RequestedSheet({ request }: { request: SheetRequest }): ReactNode {

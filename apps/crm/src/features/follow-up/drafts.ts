@@ -9,6 +9,8 @@ interface Drafted {
   id: string
   /** Why the last save failed. */
   failure?: string
+  /** Save was pressed and no answer came, as when the app is closed just after. The server may have it. */
+  unanswered?: boolean
 }
 
 export interface NoteDraft extends Drafted {
@@ -36,7 +38,7 @@ export interface ContactDraft extends Drafted {
   next: { id: string; title: string; due_at: string | null } | null
   startProspecting: boolean
   /** An open task that this contact completes. */
-  completes: string | null
+  completes: Task | null
 }
 
 export type FormDraft = NoteDraft | TaskDraft | ContactDraft
@@ -54,7 +56,12 @@ function keyOf(leadId: string): string {
 export function useLeadDrafts(leadId: string): FormDraft[] | null {
   const { ready, draft } = useDraft<LeadDrafts>(keyOf(leadId))
   const sending = useSending()
-  return ready ? Object.values(draft ?? {}).filter(({ id }) => !sending[id]) : null
+  if (!ready) return null
+  // Whoever has just been told that a save failed expects to find its draft, and to try again.
+  const told = (each: FormDraft): FormDraft => (each.id in sending ? { ...each, unanswered: false } : each)
+  return Object.values(draft ?? {})
+    .filter(({ id }) => !sending[id])
+    .map(told)
 }
 
 export function keepDraft(leadId: string, draft: FormDraft): void {

@@ -1,8 +1,8 @@
 import type { Lead } from '@leadcrm/contract/leads'
-import type { Task } from '@leadcrm/contract/tasks'
 import { updateLead } from '@/api/generated'
 import { ApiProblem } from '@/api/problem'
 import { showToast } from '@/components/ui/Toast'
+import { unlessGone } from '@/features/activity/changes'
 import { showSavedLead } from '@/features/leads/lead-queries'
 import { createNote } from '@/features/notes/note-actions'
 import { createTask, patchTask } from '@/features/tasks/task-actions'
@@ -22,8 +22,8 @@ async function startProspecting({ id, status, version }: Lead): Promise<void> {
 }
 
 /** Throws if any part is refused. Each part can be sent again, so the same draft serves for another try. */
-export async function logContact(lead: Lead, draft: ContactDraft, completed: Task | undefined): Promise<void> {
-  const { id, outcome, body, next } = draft
+export async function logContact(lead: Lead, draft: ContactDraft): Promise<void> {
+  const { id, outcome, body, next, completes } = draft
   const task = next?.due_at ? { id: next.id, title: next.title.trim(), due_at: next.due_at } : null
   completionHaptic()
   await Promise.all([
@@ -31,7 +31,7 @@ export async function logContact(lead: Lead, draft: ContactDraft, completed: Tas
       draft.startProspecting ? startProspecting(lead) : undefined,
     ),
     task && createTask(lead.id, { ...task, remind_offset_min: 0 }),
-    completed && patchTask(completed, { done: true }),
+    completes && patchTask(completes, { done: true }).catch(unlessGone),
   ])
   showToast(task ? `Logged. Reminder set for ${formatMoment(task.due_at, Date.now())}` : 'Logged')
 }

@@ -17,7 +17,7 @@ export function quoteFieldsOf(message: QuotedMessage | undefined): Partial<Pick<
 export type SheetRequest = { leadId: string; draftId?: string } & (
   | { kind: 'note'; note?: Note; message?: QuotedMessage }
   | { kind: 'task'; task?: Task; message?: QuotedMessage; title?: string; dueAt?: string }
-  | { kind: 'contact'; channel?: Channel }
+  | { kind: 'contact'; channel?: Channel; task?: Task }
   | { kind: 'open-tasks' }
 )
 

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import { useCanSave } from '@/api/connection'
-import { hasCode, messageOf } from '@/api/problem'
+import { hasCode, isPassing, messageOf } from '@/api/problem'
 import { showToast } from '@/components/ui/Toast'
 import { newId } from '@/platform/ids'
 import { dropDraft, type FormDraft, isSameSubject, keepDraft, useLeadDrafts, useSending } from './drafts'
@@ -41,7 +41,10 @@ export function useDraftForm<Draft extends FormDraft>(
   const online = useCanSave()
   const [draft, setDraft] = useState(() => {
     const fresh = { ...blank, id: newId() } as Draft
-    return (stored?.find((other) => (draftId ? other.id === draftId : isSameSubject(other, fresh))) as Draft) ?? fresh
+    // One that the server may have is continued only when asked for: other words typed over it would replace its record.
+    const continues = (other: FormDraft): boolean =>
+      draftId ? other.id === draftId : !other.unanswered && isSameSubject(other, fresh)
+    return (stored?.find(continues) as Draft) ?? fresh
   })
   const saving = useSending((sending) => Boolean(sending[draft.id]))
   // Set within the press itself: a second one can come before the next render.
@@ -54,12 +57,12 @@ export function useDraftForm<Draft extends FormDraft>(
     const { serial } = useSheet.getState()
     const isShown = (): boolean => useSheet.getState().serial === serial && useSheet.getState().request !== null
     const closing = setTimeout(() => isShown() && closeSheet(), DOUBLE_TAP_MS)
-    keepDraft(leadId, draft)
+    keepDraft(leadId, { ...draft, failure: undefined, unanswered: true })
     useSending.setState({ [draft.id]: true })
 
     const refuse = (error: unknown): void => {
       clearTimeout(closing)
-      const kept = afterFailure(draft, error)
+      const kept = afterFailure({ ...draft, unanswered: isPassing(error) }, error)
       keepDraft(leadId, kept)
       if (kept.id !== draft.id) dropDraft(leadId, draft.id)
       useSending.setState({ [draft.id]: false })

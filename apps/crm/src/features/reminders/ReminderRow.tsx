@@ -7,7 +7,8 @@ import { useMe } from '@/api/account-queries'
 import { useCanSave } from '@/api/connection'
 import { leadHref } from '@/components/common/lead-links'
 import { IconButton } from '@/components/ui/IconButton'
-import { useContact } from '@/features/leads/use-contact'
+import { contactLink } from '@/features/leads/contact-links'
+import { startContact } from '@/features/leads/use-contact'
 import { TaskRow } from '@/features/tasks/TaskRow'
 import { formatClock, formatMoment } from '@/lib/time'
 import { askSnooze } from './answers'
@@ -23,7 +24,7 @@ function dueTime(reminder: Reminder, now: number): string {
 export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number }): ReactNode {
   const { id, lead_id, lead_name, lead_phone, title } = reminder
   const online = useCanSave()
-  const contact = useContact({ id: lead_id, phone: lead_phone, email: null })
+  const lead = { id: lead_id, phone: lead_phone, email: null }
   const colleague = useMe().data?.user.id === reminder.assignee_id ? [] : [reminder.assignee_name]
   return (
     <TaskRow
@@ -44,8 +45,8 @@ export function ReminderRow({ reminder, now }: { reminder: Reminder; now: number
           <IconButton
             icon={Phone}
             label={`Call ${lead_name}`}
-            disabled={!contact.can('call')}
-            onPress={() => contact.start('call')}
+            disabled={!contactLink(lead, 'call')}
+            onPress={() => startContact(lead, 'call', undefined, reminder)}
           />
         </>
       }

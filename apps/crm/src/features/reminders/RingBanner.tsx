@@ -1,6 +1,7 @@
+import { ringKey } from '@leadcrm/contract/reminders'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, useRef } from 'react'
+import { type ReactNode, useLayoutEffect, useRef } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
@@ -15,7 +16,22 @@ import { themedStyles, useWide } from '@/theme/use-theme'
 import { dismissRings, useUnanswered } from './agenda'
 import { finishRung, openRung, snoozeRung } from './answers'
 
-const DOUBLE_TAP_MS = 500
+const TIME_TO_NOTICE_MS = 500
+
+/**
+ * Another reminder can take the banner under a finger: a new one, or the next one during a double tap. Wraps a press
+ * so that it does nothing just after that.
+ */
+function useAimedAt(subject: string | undefined): (press: () => unknown) => () => void {
+  const shown = useRef({ subject, replacedAt: 0 })
+  useLayoutEffect(() => {
+    const before = shown.current.subject
+    shown.current = { subject, replacedAt: before && before !== subject ? Date.now() : 0 }
+  }, [subject])
+  return (press) => () => {
+    if (Date.now() - shown.current.replacedAt >= TIME_TO_NOTICE_MS) press()
+  }
+}
 
 /** The latest reminder that waits for an answer. It stays, so it has a place in the page and covers nothing. */
 export function RingBanner(): ReactNode {
@@ -23,22 +39,16 @@ export function RingBanner(): ReactNode {
   const wide = useWide()
   const now = useNow()
   const waiting = useUnanswered()
-  const finishedAt = useRef(0)
   const [rung] = waiting
+  const aimed = useAimedAt(rung && ringKey(rung))
   if (!useIsFrontTab() || !rung) return null
 
-  // The next reminder takes this one's place at once, right under the second half of a double tap.
-  const finish = (): void => {
-    if (Date.now() - finishedAt.current < DOUBLE_TAP_MS) return
-    finishedAt.current = Date.now()
-    void finishRung(rung)
-  }
   const others = waiting.length - 1
   const dismiss = (
     <IconButton
       icon={X}
       label={others ? `Dismiss ${waiting.length} reminders` : 'Dismiss reminder'}
-      onPress={() => dismissRings(waiting)}
+      onPress={aimed(() => dismissRings(waiting))}
     />
   )
   return (
@@ -59,8 +69,8 @@ export function RingBanner(): ReactNode {
       </View>
       <View style={styles.answers}>
         {others > 0 && <Button variant="plain" label={`${others} more`} href="/reminders" />}
-        <Button label="Snooze" grow={!wide} style={styles.snooze} onPress={() => void snoozeRung(rung)} />
-        <Button variant="primary" label="Done" grow={!wide} onPress={finish} />
+        <Button label="Snooze" grow={!wide} style={styles.snooze} onPress={aimed(() => snoozeRung(rung))} />
+        <Button variant="primary" label="Done" grow={!wide} onPress={aimed(() => finishRung(rung))} />
       </View>
       {wide && dismiss}
     </View>

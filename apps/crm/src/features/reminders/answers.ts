@@ -64,14 +64,16 @@ export async function snoozeRung(rung: Rung): Promise<void> {
 /** A call needs no data connection, so without one it uses the number last seen. */
 async function callRung(rung: Rung): Promise<void> {
   let phone = lastKnown(rung)?.lead_phone ?? null
+  let task: Task | null = null
   try {
-    if (!(await stillOpen(rung))) return
+    task = await stillOpen(rung)
+    if (!task) return
     phone = (await getLead({ path: { id: rung.lead_id } })).phone
   } catch (error) {
     if (!isPassing(error) || !phone) return showToast(messageOf(error))
   }
   const lead = { id: rung.lead_id, phone, email: null }
-  if (contactLink(lead, 'call')) startContact(lead, 'call')
+  if (contactLink(lead, 'call')) startContact(lead, 'call', undefined, task ?? undefined)
   else showToast('This lead has no phone number to call')
 }
 
