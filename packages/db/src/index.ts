@@ -1,6 +1,8 @@
 export { type Connection, isOutage } from './engine'
 export {
   findCandidates,
+  indexNewLeads,
+  indexReach,
   isCandidate,
   mergeTrigrams,
   searchPattern,

@@ -5,9 +5,6 @@ import type { AccountScope } from './scopes'
 /** A lead matches when its `search_text` holds every term of any one alternative. */
 export type SearchTerms = string[][]
 
-/** Above this many matches, walking the newest leads fills a page sooner than sorting them all. */
-const FEW_MATCHES = 300
-
 export function searchPattern(dialect: DialectName, term: string): string {
   return dialect === 'sqlite' ? term : `%${term.replace(/[\\%_]/g, '\\$&')}%`
 }
@@ -22,20 +19,60 @@ export function isCandidate(candidates: string): RawBuilder<SqlBool> {
   return sql`leads.seq in (select value from json_each(${candidates}))`
 }
 
-/** SQLite only: the few leads that can match, from the trigram index. Undefined when it cannot narrow the search. */
-export async function findCandidates(scope: AccountScope, alternatives: SearchTerms): Promise<string | undefined> {
-  const indexed = alternatives.map((terms) => terms.filter((term) => Array.from(term).length >= 3))
-  if (indexed.some((terms) => terms.length === 0)) return undefined
-  const match = indexed.map((terms) => `(${terms.map(quoted).join(' ')})`).join(' OR ')
-  const { rows } = await scope.connection.run<{ count: number; found: string }>(
-    `select count(*) as count, json_group_array(seq) as found from (
-       select lead_trigrams.rowid & 0xffffffff as seq from accounts cross join lead_trigrams
-       where accounts.id = ? and lead_trigrams match ?
-         and lead_trigrams.rowid between accounts.seq << 32 and (accounts.seq << 32) + 0xffffffff
-       limit ${FEW_MATCHES + 1})`,
-    [scope.accountId, match],
+export interface Candidates {
+  /** In the index, highest first. Fewer than were asked for means that there are no more. */
+  indexed: number[]
+  /** Too new for the index, so any of them may match. Cut off likewise. */
+  unindexed: number[]
+}
+
+/** SQLite only: up to `most` leads that can match, by `seq`. Undefined when the terms are too short for trigrams. */
+export async function findCandidates(
+  scope: AccountScope,
+  alternatives: SearchTerms,
+  most: number,
+): Promise<Candidates | undefined> {
+  const long = alternatives.map((terms) => terms.filter((term) => Array.from(term).length >= 3))
+  if (long.some((terms) => terms.length === 0)) return undefined
+  const match = long.map((terms) => `(${terms.map(quoted).join(' ')})`).join(' OR ')
+  // One statement, so that both parts see the index reach equally far.
+  const { rows } = await scope.connection.run<Record<keyof Candidates, string>>(
+    `select
+       (select json_group_array(seq) from (
+         select rowid & 0xffffffff as seq from lead_trigrams
+         where lead_trigrams match ? and rowid between accounts.seq << 32 and (accounts.seq << 32) + 0xffffffff
+         order by rowid desc limit +?)) as "indexed",
+       (select json_group_array(seq) from (
+         select seq from leads not indexed
+         where seq > (select seq from lead_trigrams_reach) and account_id = accounts.id limit +?)) as unindexed
+     from accounts where id = ?`,
+    [match, most, most, scope.accountId],
   )
-  return rows[0]!.count > FEW_MATCHES ? undefined : rows[0]!.found
+  return { indexed: JSON.parse(rows[0]!.indexed), unindexed: JSON.parse(rows[0]!.unindexed) }
+}
+
+const LEADS_PER_BATCH = 300
+
+/** SQLite only: the `seq` of the newest lead, and of the newest in the trigram index. */
+export async function indexReach(connection: Connection): Promise<{ newest: number; reached: number }> {
+  const { rows } = await connection.run<{ newest: number; reached: number }>(
+    'select coalesce((select max(seq) from leads), 0) as newest, seq as reached from lead_trigrams_reach',
+    [],
+  )
+  return rows[0]!
+}
+
+/** SQLite only. FTS5 writes a new piece for each statement, so one batch costs far less than a lead at a time. */
+export async function indexNewLeads(connection: Connection): Promise<void> {
+  const { newest, reached } = await indexReach(connection)
+  const upTo = Math.max(reached, Math.min(newest, reached + LEADS_PER_BATCH))
+  await connection.run(
+    `insert into lead_trigrams (rowid, search_text)
+     select (accounts.seq << 32) + leads.seq, search_text from leads cross join accounts on accounts.id = account_id
+     where leads.seq > ? and leads.seq <= ? order by 1`,
+    [reached, upTo],
+  )
+  await connection.run('update lead_trigrams_reach set seq = ?', [upTo])
 }
 
 function quoted(term: string): string {

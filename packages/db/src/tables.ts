@@ -19,6 +19,11 @@ interface Sequenced {
   seq: GeneratedAlways<number>
 }
 
+/** Indexed by the lead's `seq`, so a new lead's rows join the end of each index instead of a random page. */
+interface LeadPart {
+  lead_seq: number
+}
+
 export interface AccountTables {
   accounts: Sequenced & {
     id: string
@@ -66,7 +71,8 @@ export interface AccountTables {
       update_sounded_at: Instant | null
     }
   messages: Owned &
-    Sequenced & {
+    Sequenced &
+    LeadPart & {
       lead_id: string
       id: string
       sender: Sender
@@ -76,7 +82,8 @@ export interface AccountTables {
       received_at: Instant
     }
   lead_events: Owned &
-    Sequenced & {
+    Sequenced &
+    LeadPart & {
       id: string
       lead_id: string
       type: LeadEventType

@@ -3,7 +3,7 @@ import type { Page, PageRequest } from '@leadcrm/contract/paging'
 import { type AccountScope, prepare } from '@leadcrm/db'
 import { sql } from 'kysely'
 import { beyond, fromCursor, type Position, toPage } from '../../core/cursors'
-import { requireLead } from '../leads/rows'
+import { ofLead, requireLead } from '../leads/rows'
 import { toNote } from '../notes/rows'
 import { toTask } from '../tasks/rows'
 
@@ -43,7 +43,7 @@ const selectEvents = prepare((db, slice: Slice) =>
   db
     .selectFrom('lead_events')
     .selectAll()
-    .where('lead_id', '=', slice.leadId)
+    .where(ofLead(slice.leadId))
     .where('type', '<>', sql.lit('note_added'))
     .where(beyond('created_at', 'seq', '<', slice))
     .orderBy('created_at', 'desc')

@@ -3,7 +3,7 @@ import { QUOTE_LENGTH, type QuoteLink } from '@leadcrm/contract/quotes'
 import { shorten, storable } from '@leadcrm/contract/text'
 import type { AccountScope } from '@leadcrm/db'
 import { invalid } from '../../core/problem'
-import { requireLead } from '../leads/rows'
+import { ofLead, requireLead } from '../leads/rows'
 
 /** Messages never change, so the quoted words are stored with the note or task and cost nothing to list. */
 export async function quoteOf(
@@ -15,7 +15,7 @@ export async function quoteOf(
   const message = await db
     .selectFrom('messages')
     .select(['id', 'text'])
-    .where('lead_id', '=', leadId)
+    .where(ofLead(leadId))
     .where('id', '=', storable(messageId))
     .executeTakeFirst()
   if (!message) throw invalid({ message_id: "That message is not in this lead's chat" })

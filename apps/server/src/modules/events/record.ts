@@ -79,7 +79,7 @@ async function publish(
     summary,
     created_at: lead.updated_at,
   }
-  await insertRows(change, 'lead_events', [event])
+  await insertRows(change, 'lead_events', [{ lead_seq: lead.seq, ...event }])
   change.emit({
     room: rooms.account(change.accountId),
     event: 'lead:event',

@@ -33,7 +33,7 @@ export async function receiveLead(change: Change, incoming: IntakeLead): Promise
     creator_id: null,
     created_at: incoming.created_at ?? change.now,
   })
-  await startTranscript(change, lead.id, messages)
+  await startTranscript(change, lead, messages)
   await recordCreation(change, lead, 'operator', website, lead.details ?? openingRequest(messages))
   return { record: forChatService(lead), created: true }
 }
@@ -63,7 +63,7 @@ async function update(
 ): Promise<LeadRow> {
   const lines = await describeChanges(change, before, changes)
   const lead = lines.length > 0 ? await applyChanges(change, before, changes) : before
-  const appended = await appendMessages(change, lead.id, messages)
+  const appended = await appendMessages(change, lead, messages)
   if (appended > 0) lines.push(appended === 1 ? '1 new message' : `${appended} new messages`)
   return lines.length > 0 ? recordEvent(change, lead, 'operator', 'updated', lines.join('\n')) : lead
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { fold } from '@leadcrm/contract/text'
+import { indexNewLeads, indexReach } from '@leadcrm/db'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { serverForTests } from '../../../test/harness'
@@ -14,6 +15,7 @@ test('search ignores case, accents and the punctuation of phones, and treats wil
   await chat({ name: 'José Müller', email: null, phone: '+13125550142' })
   await chat({ name: 'Søren O’Brien', email: 'a_b@example.test', company: '100% "Dry" 24-7 \\ Co' })
   await chat({ name: 'Ивана 李', email: 'axb@example.test', phone: '(773) 555-0199' })
+  await indexAll()
   const found = async (q: string) =>
     (await owner.all(`/leads?q=${encodeURIComponent(q)}`)).map(({ name }) => name.split(' ')[0]).join()
 
@@ -25,11 +27,26 @@ test('search ignores case, accents and the punctuation of phones, and treats wil
   expect(await found(' ')).toBe('Ивана,Søren,José')
 })
 
-test('search follows a rename', async () => {
-  const { owner, chat } = await server.team()
-  const { id } = await chat({ email: 'd@example.test' })
-  await owner.patch(`/leads/${id}`, { version: 1, name: 'Dana Whitfield' })
-  expect([await owner.all('/leads?q=ruiz'), await owner.all('/leads?q=whitf')]).toMatchObject([[], [{ id }]])
+/** Brings SQLite's trigram index up to date, which the server does by itself within a second. */
+function indexAll() {
+  return server.backend().writeSystem('test', async ({ connection }) => {
+    if (connection.dialect !== 'sqlite') return
+    for (let reach; (reach = await indexReach(connection)).reached < reach.newest;) await indexNewLeads(connection)
+  })
+}
+
+test('search follows a rename and a delete, before and after the lead is indexed', async () => {
+  const { owner, websites } = await server.team()
+  const found = async (q: string) => (await owner.all(`/leads?q=${q}`)).length
+  const { id } = (await owner.post('/leads', { name: 'Ruiz', phone: '5550100', website_id: websites[0].id })).body
+  await owner.patch(`/leads/${id}`, { version: 1, name: 'Whitfield' })
+  expect([await found('ruiz'), await found('whitf')]).toEqual([0, 1])
+  await indexAll()
+  expect(await found('whitf')).toBe(1)
+  await owner.patch(`/leads/${id}`, { version: 2, name: 'Okafor' })
+  expect([await found('whitf'), await found('okaf')]).toEqual([0, 1])
+  await owner.delete(`/leads/${id}`)
+  expect(await found('okaf')).toBe(0)
 })
 
 test('any filter, search and page size lists exactly the matching leads, newest first', async () => {
@@ -39,6 +56,7 @@ test('any filter, search and page size lists exactly the matching leads, newest 
   server.clock.freeze(new Date().toISOString())
   const leads = await Promise.all(names.map((name, n) => chat({ name, email: null, website_id: websites[n % 2].id })))
   await Promise.all(leads.slice(0, 40).map(({ id }) => owner.patch(`/leads/${id}`, { version: 1, status: 'lost' })))
+  await indexAll()
   const everything = await owner.all('/leads?limit=200')
   expect(new Set(everything.map(({ id }) => id)).size).toBe(330)
   expect(everything.slice(0, 40).every(({ status }) => status === 'lost')).toBe(true)
@@ -65,9 +83,9 @@ test('any filter, search and page size lists exactly the matching leads, newest 
 
 test('a search that walks a long list finds the matches at every depth, once', async () => {
   const { owner, websites, account_id } = await server.team()
-  const wanted = [0, 1, 99, 100, 101, 1599, 1600].map((n) => `Qi ${n}`)
+  const wanted = [0, 1, 99, 100, 101, 2099, 2100].map((n) => `Qi ${n}`)
   await server.backend().write(account_id, async (change) => {
-    for (let n = 0; n <= 1600; n++) {
+    for (let n = 0; n <= 2100; n++) {
       const name = wanted.includes(`Qi ${n}`) ? `Qi ${n}` : `Al ${n}`
       await insertLead(change, {
         ...BLANK_LEAD,

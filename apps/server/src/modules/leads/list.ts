@@ -32,7 +32,9 @@ interface PageArgs extends Place, Patterns {
 }
 
 /** SQLite runs in this process, so a search reads no more than this before other requests may have a turn. */
-const LEADS_PER_STRETCH = 1500
+const LEADS_PER_STRETCH = 2000
+/** From this many matches up, walking the list fills a page sooner than sorting them all. */
+const FEW_MATCHES = 300
 
 type LeadQuery<Row> = SelectQueryBuilder<ScopedTables, 'leads', Row>
 
@@ -67,6 +69,12 @@ const selectEndOfStretch = prepare((db, place: Place) =>
     .offset(LEADS_PER_STRETCH - 1),
 )
 
+/** One common word with nothing else to satisfy: the matches lie so close together that the first stretch holds a page. */
+function fillsPageEarly({ at, website_id, status, rows }: PageArgs, terms: SearchTerms, matches: number[]): boolean {
+  const plain = !at && !website_id && !status && terms.flat().length === 1
+  return plain && matches.length >= rows && matches[0]! - matches[rows - 1]! < LEADS_PER_STRETCH
+}
+
 async function search(scope: AccountScope, page: PageArgs, alternatives: SearchTerms): Promise<ShownRow[]> {
   const { dialect } = scope.connection
   const args = { ...page }
@@ -75,8 +83,15 @@ async function search(scope: AccountScope, page: PageArgs, alternatives: SearchT
   })
   // PostgreSQL's planner chooses between its trigram index and a walk by itself.
   if (dialect === 'postgres') return selectPage(scope, args)
-  const candidates = await findCandidates(scope, alternatives)
-  if (candidates) return selectPage(scope, { ...args, candidates })
+  for (const most of [args.rows, FEW_MATCHES]) {
+    const candidates = await findCandidates(scope, alternatives, most)
+    if (!candidates) break
+    const { indexed, unindexed } = candidates
+    if (indexed.length < most && unindexed.length < most) {
+      return selectPage(scope, { candidates: JSON.stringify([...indexed, ...unindexed]), ...args })
+    }
+    if (fillsPageEarly(args, alternatives, indexed)) return selectPage(scope, args)
+  }
 
   const pause = createPause()
   const found: ShownRow[] = []

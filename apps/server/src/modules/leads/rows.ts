@@ -1,26 +1,31 @@
 import type { LeadChanges } from '@leadcrm/contract/leads'
 import { type AccountScope, type AccountTables, prepare } from '@leadcrm/db'
-import type { Selectable } from 'kysely'
+import { type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely'
 import type { Change } from '../../core/backend'
 import { idTaken, notFound } from '../../core/problem'
 import { discardAttachments } from '../files/loose-files'
 import { tallyLead } from '../reports/tallies'
 import { lookupColumns } from './lookup'
 
-export type LeadRow = Omit<Selectable<AccountTables['leads']>, 'seq'>
+export type LeadRow = Selectable<AccountTables['leads']>
 
-type Derived = 'account_id' | 'updated_at' | 'status_changed_at' | 'version' | 'update_sounded_at'
+type Derived = 'seq' | 'account_id' | 'updated_at' | 'status_changed_at' | 'version' | 'update_sounded_at'
 export type NewLeadRow = Omit<LeadRow, Derived | keyof ReturnType<typeof lookupColumns>>
 
 const selectLead = prepare((db, { id }: { id: string }) => db.selectFrom('leads').selectAll().where('id', '=', id))
 
-const insertUnlessTaken = prepare((db, row: Omit<LeadRow, 'account_id'>) =>
+const insertUnlessTaken = prepare((db, row: Omit<LeadRow, 'seq' | 'account_id'>) =>
   db
     .insertInto('leads')
     .values(row)
     .onConflict((same) => same.column('id').doNothing())
     .returning('seq'),
 )
+
+/** Picks a lead's messages or events by the column that they are indexed on. */
+export function ofLead(id: string): RawBuilder<SqlBool> {
+  return sql`lead_seq = (select leads.seq from leads where leads.id = ${id})`
+}
 
 export async function findLead(scope: AccountScope, id: string): Promise<LeadRow | undefined> {
   return (await selectLead(scope, { id }))[0]
@@ -36,16 +41,17 @@ export async function requireLead(scope: AccountScope, id: string): Promise<Lead
 
 export async function insertLead(change: Change, fields: NewLeadRow): Promise<LeadRow> {
   const row = {
-    ...fields,
-    ...lookupColumns(fields),
     updated_at: change.now,
     status_changed_at: fields.created_at,
     version: 1,
     update_sounded_at: null,
+    ...fields,
+    ...lookupColumns(fields),
   }
-  if ((await insertUnlessTaken(change, row)).length === 0) throw idTaken()
+  const [stored] = await insertUnlessTaken(change, row)
+  if (!stored) throw idTaken()
   await tallyLead(change, null, row)
-  return { ...row, account_id: change.accountId }
+  return { seq: stored.seq, account_id: change.accountId, ...row }
 }
 
 export async function applyChanges(change: Change, lead: LeadRow, changes: LeadChanges): Promise<LeadRow> {

@@ -8,7 +8,7 @@ import { indexedWords } from './words'
 /** A batch holds up the account's other writes, so it is kept to some tens of milliseconds at most. */
 const BATCH_ROWS = 500
 const BATCH_CHARACTERS = 60_000
-const PAUSE_MS = 250
+const PAUSE_MS = 1000
 
 /** Indexes the oldest queued rows. False once that emptied the queue. */
 async function indexBatch(change: AccountScope): Promise<boolean> {

@@ -10,7 +10,7 @@ import { type AccountScope, prepare } from '@leadcrm/db'
 import { beyond, fromCursor, type Position, toCursor } from '../../core/cursors'
 import { createPause } from '../../core/pause'
 import { invalid } from '../../core/problem'
-import { requireLead } from '../leads/rows'
+import { ofLead, requireLead } from '../leads/rows'
 
 /** Marks a cursor that leads to earlier messages. */
 const BACKWARDS = '-'
@@ -22,7 +22,7 @@ function messagesBeyond(direction: '<' | '>') {
     db
       .selectFrom('messages')
       .select(['seq as arrival', 'id', 'lead_id', 'sender', 'sender_name', 'text', 'sent_at', 'received_at'])
-      .where('lead_id', '=', args.leadId)
+      .where(ofLead(args.leadId))
       .where(beyond('sent_at', 'seq', direction, args))
       .orderBy('sent_at', order)
       .orderBy('seq', order)
@@ -34,12 +34,7 @@ const selectLater = messagesBeyond('>')
 const selectEarlier = messagesBeyond('<')
 
 const selectPosition = prepare((db, { leadId, id }: { leadId: string; id: string }) =>
-  db
-    .selectFrom('messages')
-    .select(['sent_at as at', 'seq'])
-    .where('lead_id', '=', leadId)
-    .where('id', '=', id)
-    .limit(1),
+  db.selectFrom('messages').select(['sent_at as at', 'seq']).where(ofLead(leadId)).where('id', '=', id).limit(1),
 )
 
 const selectTotals = prepare((db, { leadId }: { leadId: string }) =>
@@ -51,14 +46,14 @@ const selectTotals = prepare((db, { leadId }: { leadId: string }) =>
       fn.max<string | null>('sent_at').as('last_sent_at'),
       fn.max<number | null>('seq').as('last_arrival'),
     ])
-    .where('lead_id', '=', leadId),
+    .where(ofLead(leadId)),
 )
 
 const selectFirstNew = prepare((db, { leadId, seen }: { leadId: string; seen: number }) =>
   db
     .selectFrom('messages')
     .select('id')
-    .where('lead_id', '=', leadId)
+    .where(ofLead(leadId))
     .where('seq', '>', seen)
     .orderBy('sent_at')
     .orderBy('seq')

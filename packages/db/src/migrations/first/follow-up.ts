@@ -52,6 +52,6 @@ export function followUpTables({ seq, instant }: Ddl): string[] {
     'create index completed_tasks on tasks (lead_id, done, done_at, seq) where done_at is not null',
     'create index quoting_tasks on tasks (lead_id) where message_id is not null',
     "create index tasks_to_erase on tasks (deleted_at) where deleted_at is not null and title <> ''",
-    "create index history_events on lead_events (lead_id, created_at) where type <> 'note_added'",
+    "create index history_events on lead_events (lead_seq, created_at) where type <> 'note_added'",
   ]
 }
