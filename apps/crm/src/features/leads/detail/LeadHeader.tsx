@@ -13,7 +13,7 @@ import { useNow } from '@/lib/use-now'
 import { space } from '@/theme/tokens'
 import { themedStyles, useRoomy, useWide } from '@/theme/use-theme'
 import { useWebsiteLabels } from '../lead-queries'
-import { nextStep } from '../next-step'
+import { waiting } from '../next-step'
 import { useContact } from '../use-contact'
 import { StatusPicker } from './StatusPicker'
 
@@ -29,7 +29,7 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactNode {
   const roomy = useRoomy()
   const website = useWebsiteLabels().get(lead.website_id)
   const contact = useContact(lead)
-  const step = nextStep(lead, useNow())
+  const wait = waiting(lead, useNow())
   const first = CHANNELS.find(({ channel }) => contact.can(channel))?.channel
   const start = useRef<View>(null)
   useArrivalFocus(start)
@@ -45,7 +45,7 @@ export function LeadHeader({ lead }: { lead: Lead }): ReactNode {
           {!roomy && (
             <Txt variant="caption" tone="secondary" numberOfLines={1}>
               {website}
-              {step && <Txt variant="caption" tone={step.tone}>{` · ${step.text}`}</Txt>}
+              {wait && <Txt variant="caption" tone={wait.tone}>{` · ${wait.text}`}</Txt>}
             </Txt>
           )}
         </View>
