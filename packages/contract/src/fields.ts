@@ -13,6 +13,9 @@ const INSTANT_MESSAGE = 'Use an ISO 8601 time with an offset, such as 2027-03-12
 /** ISO 8601 lets a time leave out its seconds, and an offset its minutes or its colon. Databases write a space for the T. */
 const SHORT_FORMS = /[T ](\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/
 
+/** The usual form, which needs no conversion. */
+const AS_STORED = /T\d\d:\d\d:\d\d\.\d{3}Z$/
+
 function inFull(_all: string, time: string, seconds = ':00', offsetHours?: string, offsetMinutes = '00'): string {
   return `T${time}${seconds}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`
 }
@@ -20,10 +23,10 @@ function inFull(_all: string, time: string, seconds = ':00', offsetHours?: strin
 /** Any offset in, UTC with milliseconds out. Stored instants therefore compare correctly as text. */
 export const instantField = z
   .string(INSTANT_MESSAGE)
-  .overwrite((text: string) => text.replace(SHORT_FORMS, inFull))
+  .overwrite((text: string) => (AS_STORED.test(text) ? text : text.replace(SHORT_FORMS, inFull)))
   .meta({ format: 'date-time' })
   .pipe(z.iso.datetime({ offset: true, error: INSTANT_MESSAGE }))
-  .transform((text: string) => new Date(text).toISOString())
+  .transform((text: string) => (AS_STORED.test(text) ? text : new Date(text).toISOString()))
   .refine((instant: string) => instant >= '1970', 'Use a time between the years 1970 and 9999')
 
 /** Text kept exactly as typed. */

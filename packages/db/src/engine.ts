@@ -6,6 +6,8 @@ export type DialectName = 'sqlite' | 'postgres'
 export interface Connection {
   dialect: DialectName
   run<Row>(sql: string, parameters: readonly unknown[]): Promise<QueryResult<Row>>
+  /** Where queries would otherwise run in this process: the same data, read on another core. */
+  aside?: Connection
 }
 
 /** All that differs between the two databases when running a query. */

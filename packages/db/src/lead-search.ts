@@ -6,12 +6,12 @@ import type { AccountScope } from './scopes'
 export type SearchTerms = string[][]
 
 export function searchPattern(dialect: DialectName, term: string): string {
-  return dialect === 'sqlite' ? term : `%${term.replace(/[\\%_]/g, '\\$&')}%`
+  return dialect === 'sqlite' ? `*${term.replace(/[*?[]/g, '[$&]')}*` : `%${term.replace(/[\\%_]/g, '\\$&')}%`
 }
 
-/** `pattern` comes from `searchPattern`. PostgreSQL's trigram index serves LIKE by itself. */
+/** `pattern` comes from `searchPattern`. The + stops SQLite planning afresh for each one. */
 export function searchTextHolds(dialect: DialectName, pattern: string): RawBuilder<SqlBool> {
-  return dialect === 'sqlite' ? sql`instr(leads.search_text, ${pattern}) > 0` : sql`leads.search_text like ${pattern}`
+  return dialect === 'sqlite' ? sql`leads.search_text glob +${pattern}` : sql`leads.search_text like ${pattern}`
 }
 
 /** SQLite only. `candidates` is a JSON array of `seq`. */
@@ -19,36 +19,26 @@ export function isCandidate(candidates: string): RawBuilder<SqlBool> {
   return sql`leads.seq in (select value from json_each(${candidates}))`
 }
 
-export interface Candidates {
-  /** In the index, highest first. Fewer than were asked for means that there are no more. */
-  indexed: number[]
-  /** Too new for the index, so any of them may match. Cut off likewise. */
-  unindexed: number[]
-}
+/** Above this many matches, walking the newest leads fills a page sooner than sorting them all. */
+const FEW_MATCHES = 300
 
-/** SQLite only: up to `most` leads that can match, by `seq`. Undefined when the terms are too short for trigrams. */
-export async function findCandidates(
-  scope: AccountScope,
-  alternatives: SearchTerms,
-  most: number,
-): Promise<Candidates | undefined> {
+/** On SQLite, the few leads that can match: those in the trigram index, and those too new for it. Else undefined. */
+export async function findCandidates(scope: AccountScope, alternatives: SearchTerms): Promise<string | undefined> {
+  if (scope.connection.dialect !== 'sqlite') return undefined
   const long = alternatives.map((terms) => terms.filter((term) => Array.from(term).length >= 3))
   if (long.some((terms) => terms.length === 0)) return undefined
   const match = long.map((terms) => `(${terms.map(quoted).join(' ')})`).join(' OR ')
-  // One statement, so that both parts see the index reach equally far.
-  const { rows } = await scope.connection.run<Record<keyof Candidates, string>>(
-    `select
-       (select json_group_array(seq) from (
-         select rowid & 0xffffffff as seq from lead_trigrams
-         where lead_trigrams match ? and rowid between accounts.seq << 32 and (accounts.seq << 32) + 0xffffffff
-         order by rowid desc limit +?)) as "indexed",
-       (select json_group_array(seq) from (
-         select seq from leads not indexed
-         where seq > (select seq from lead_trigrams_reach) and account_id = accounts.id limit +?)) as unindexed
-     from accounts where id = ?`,
-    [match, most, most, scope.accountId],
+  const { rows } = await scope.connection.run<{ count: number; found: string }>(
+    `select count(*) as count, json_group_array(seq) as found from (
+       select lead_trigrams.rowid & 0xffffffff as seq from accounts cross join lead_trigrams
+       where accounts.id = ? and lead_trigrams match ?
+         and lead_trigrams.rowid between accounts.seq << 32 and (accounts.seq << 32) + 0xffffffff
+       union all
+       select seq from leads not indexed where seq > (select seq from lead_trigrams_reach) and account_id = ?
+       limit ${FEW_MATCHES + 1})`,
+    [scope.accountId, match, scope.accountId],
   )
-  return { indexed: JSON.parse(rows[0]!.indexed), unindexed: JSON.parse(rows[0]!.unindexed) }
+  return rows[0]!.count > FEW_MATCHES ? undefined : rows[0]!.found
 }
 
 const LEADS_PER_BATCH = 300
@@ -79,7 +69,7 @@ function quoted(term: string): string {
   return `"${term.replaceAll('"', '""')}"`
 }
 
-const PAGES_PER_MERGE = 16
+const PAGES_PER_MERGE = 60
 
 /** SQLite only: one short step of merging the trigram index's pieces into one. Resolves to whether it did any work. */
 export async function mergeTrigrams(connection: Connection, first: boolean): Promise<boolean> {

@@ -17,6 +17,11 @@ export class AccountScope {
     return (this.#db ??= builderOn(this.connection, [accountFilter(this.accountId, this.connection.dialect)]))
   }
 
+  /** For a prepared read that may take long, so that it holds up no other request. */
+  get aside(): AccountScope {
+    return new AccountScope(this.connection.aside ?? this.connection, this.accountId)
+  }
+
   /** Logins and sessions, which belong to no account. */
   get shared(): Kysely<SharedTables> {
     return builderOn(this.connection)

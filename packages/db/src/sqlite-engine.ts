@@ -1,6 +1,7 @@
 import Sqlite, { type Database } from 'better-sqlite3'
 import type { Connection, Engine } from './engine'
-import { sqliteConnection } from './sqlite-connection'
+import { sqliteConnection, threadConnection } from './sqlite-connection'
+import { sqliteThread } from './sqlite-thread'
 
 export const IN_MEMORY = ':memory:'
 
@@ -18,6 +19,7 @@ export function openSqlite(file: string): Engine {
   const reading = file === IN_MEMORY ? writing : openFile(file)
   const writer = sqliteConnection(writing)
   const queue: QueuedWrite[] = []
+  const thread = file === IN_MEMORY ? null : sqliteThread(file)
   let draining: Promise<void> | null = null
 
   // Group commit: writes that arrive together share one fsync, and a savepoint keeps each one's failure its own.
@@ -54,7 +56,7 @@ export function openSqlite(file: string): Engine {
   }
 
   return {
-    reader: sqliteConnection(reading),
+    reader: { ...sqliteConnection(reading), aside: thread ? threadConnection(reading, thread) : undefined },
     messagePool: null,
     transact<Result>(_lock: string, work: (connection: Connection) => Promise<Result>): Promise<Result> {
       return new Promise<Result>((resolve, reject) => {
@@ -64,6 +66,7 @@ export function openSqlite(file: string): Engine {
     },
     async close(): Promise<void> {
       await draining
+      await thread?.close()
       reading.close()
       writing.close()
     },

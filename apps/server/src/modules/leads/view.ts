@@ -56,7 +56,7 @@ export function selectShownLeads(db: Kysely<ScopedTables>, userId: string) {
     ])
 }
 
-export type ShownRow = InferResult<ReturnType<typeof selectShownLeads>>[number]
+type ShownRow = InferResult<ReturnType<typeof selectShownLeads>>[number]
 
 export async function toLeads(scope: AccountScope, reader: Reader, rows: ShownRow[]): Promise<Lead[]> {
   const contacts = await rowsBySeq(

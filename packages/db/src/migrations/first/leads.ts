@@ -45,6 +45,8 @@ export function leadTables({ seq, instant, clustered, only }: Ddl): string[] {
       'create index leads_newest on leads (account_id, updated_at, seq, search_text)',
       `create virtual table lead_trigrams
         using fts5 (search_text, tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1)`,
+      // A lookup decodes a whole page of each trigram's list, so small pages halve its time.
+      "insert into lead_trigrams (lead_trigrams, rank) values ('pgsz', 1000)",
       // New leads are added in batches, by `indexNewLeads`. This is the last `seq` that it has reached.
       'create table lead_trigrams_reach (seq integer not null)',
       'insert into lead_trigrams_reach values (0)',
