@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os'
 import { APP, EXPO_ENV, runAll } from './lib/steps'
 
 const GENERATED = `apps/server/openapi.json ${APP}/src/api/generated`
@@ -23,5 +22,5 @@ await runAll(
     { title: 'Import direction', command: `depcruise apps/server/src packages/*/src ${APP}/src ${APP}/app` },
     { title: 'Formatting', command: 'prettier --check .' },
   ],
-  Math.min(availableParallelism(), 3),
+  3,
 )

@@ -5,12 +5,12 @@ import { APP, EXPO_ENV, runAll } from './lib/steps'
 await buildServer()
 await Promise.all([buildWeb(), ensureBrowser()])
 
-// Each of these keeps two cores busy.
+// The journeys take as long as the other two together, and all three often wait, so two lanes fill two cores.
 await runAll(
   [
-    { title: 'Server and shared rules', command: 'vitest run --reporter=dot' },
-    { title: 'Phone app, as iOS and as Android', command: 'jest', cwd: APP, env: EXPO_ENV },
     { title: 'Browser journeys', command: 'playwright test' },
+    { title: 'Phone app, as iOS and as Android', command: 'jest --maxWorkers=2', cwd: APP, env: EXPO_ENV },
+    { title: 'Server and shared rules', command: 'vitest run --reporter=dot --maxWorkers=2' },
   ],
-  1,
+  2,
 )
