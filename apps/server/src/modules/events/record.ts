@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Website } from '@leadcrm/contract/accounts'
 import type { LeadEvent, LeadEventType } from '@leadcrm/contract/events'
 import { insertRows, prepare } from '@leadcrm/db'
+import { sql } from 'kysely'
 import type { Change } from '../../core/backend'
 import type { Caller } from '../../core/callers'
 import { rooms } from '../../core/emissions'
@@ -18,8 +19,12 @@ const touchLead = prepare((db, { id, ...times }: Pick<LeadRow, 'id' | 'updated_a
   db.updateTable('leads').set(times).where('id', '=', id),
 )
 
+// Someone who is signed in nowhere has no device to alert, and a later session shows no earlier push.
 const selectListeners = prepare((db, _none: object) =>
-  db.selectFrom('memberships').select(['user_id', 'push_new', 'push_updated']),
+  db
+    .selectFrom('memberships')
+    .select(['user_id', 'push_new', 'push_updated'])
+    .where(sql<boolean>`exists (select 1 from sessions where sessions.user_id = memberships.user_id)`),
 )
 
 /** `request` is what the lead wants, for the push. */

@@ -128,3 +128,10 @@ test('missed pushes are those since sign-in that are unread and that the relay d
   server.clock.advance(-4 * DAY)
   expect(await browser.all('/pushes/missed')).toEqual([])
 })
+
+test('no push is stored for a member who is signed in nowhere', async () => {
+  const { owner, member, chat, account_id } = await server.team()
+  await chat()
+  const stored = await server.backend().store.account(account_id).db.selectFrom('pushes').select('user_id').execute()
+  expect(stored.map(({ user_id }) => user_id).sort()).toEqual([owner.id, member.id].sort())
+})
