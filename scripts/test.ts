@@ -9,7 +9,7 @@ await Promise.all([buildWeb(), ensureBrowser()])
 await runAll(
   [
     { title: 'Browser journeys', command: 'playwright test' },
-    { title: 'Phone app, as iOS and as Android', command: 'jest --maxWorkers=2', cwd: APP, env: EXPO_ENV },
+    { title: 'Phone app, as iOS and as Android', command: 'jest --maxWorkers=50%', cwd: APP, env: EXPO_ENV },
     { title: 'Server and shared rules', command: 'vitest run --reporter=dot --maxWorkers=2' },
   ],
   2,
